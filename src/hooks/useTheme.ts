@@ -1,0 +1,5 @@
+import { useContext } from 'react';
+import type { Theme } from '../constants/theme';
+import { ThemeContext } from '../context/ThemeContext';
+
+export const useTheme = (): Theme => useContext(ThemeContext);
