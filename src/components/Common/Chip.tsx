@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Theme } from '../../constants/theme';
+import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText, LIMITED_FONT_SCALE } from './AppText';
+import { colorsByStatusTone, type StatusTone } from './statusTones';
+
+type ChipProps = {
+  label: string;
+  tone?: StatusTone;
+  size?: 'small' | 'large';
+  dot?: boolean;
+  icon?: LucideIcon;
+  style?: StyleProp<ViewStyle>;
+};
+
+export const Chip = ({
+  label,
+  tone = 'positive',
+  size = 'small',
+  dot = false,
+  icon: Icon,
+  style,
+}: ChipProps) => {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { fill, content, dot: dotTone } = colorsByStatusTone[tone];
+
+  return (
+    <View
+      style={[
+        styles.chip,
+        styles[size],
+        { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
+      {dot && (
+        <View style={[styles.dot, { backgroundColor: colors[dotTone] }]} />
+      )}
+      {Icon && <Icon color={colors[content]} size={14} />}
+      <AppText
+        variant="tag"
+        tone={content}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+};
+
+const createStyles = ({ radius }: Theme) =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: 10,
+      borderRadius: radius.pill,
+    },
+    small: { minHeight: 24 },
+    large: { minHeight: 32 },
+    dot: { width: 8, height: 8, borderRadius: radius.pill },
+    label: { flexShrink: 1 },
+  });

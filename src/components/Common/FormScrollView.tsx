@@ -1,0 +1,75 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+/** Leaves room for the error message below the focused input. */
+const INPUT_CLEARANCE = 48;
+
+type FormScrollViewProps = {
+  style?: StyleProp<ViewStyle>;
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** Scrolls its focused input into view once the keyboard has shrunk it. */
+export const FormScrollView = ({
+  style,
+  contentStyle,
+  children,
+}: FormScrollViewProps) => {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewport = useRef({ offset: 0, height: 0 });
+
+  useEffect(() => {
+    const revealInput = (inputTop: number, inputHeight: number) => {
+      const { offset, height } = viewport.current;
+      const minOffset = inputTop + inputHeight + INPUT_CLEARANCE - height;
+      if (minOffset > offset)
+        scrollViewRef.current?.scrollTo({ y: Math.min(minOffset, inputTop) });
+    };
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!contentRef.current) return;
+      // measureLayout does not call back for an input outside this view.
+      TextInput.State.currentlyFocusedInput()?.measureLayout(
+        contentRef.current,
+        (_left, top, _width, height) => revealInput(top, height),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      style={style}
+      contentContainerStyle={styles.fill}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      scrollEventThrottle={100}
+      onScroll={event => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+      }}
+      onLayout={event => {
+        viewport.current.height = event.nativeEvent.layout.height;
+      }}
+    >
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.fill, contentStyle]}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

@@ -1,0 +1,55 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, LIMITED_FONT_SCALE } from './AppText';
+import { IconButton } from './IconButton';
+
+type ScreenHeaderProps = {
+  title: string;
+  /** Text, or nested AppText elements. */
+  subtitle?: ReactNode;
+  onBack?(): void;
+  right?: ReactNode;
+};
+
+export const ScreenHeader = ({
+  title,
+  subtitle,
+  onBack,
+  right,
+}: ScreenHeaderProps) => (
+  <View style={styles.header}>
+    {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+    <View style={styles.text}>
+      <AppText
+        variant="section"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+      >
+        {title}
+      </AppText>
+      {Boolean(subtitle) && (
+        <AppText
+          variant="caption"
+          tone="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+    {right}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 44,
+  },
+  text: { flex: 1 },
+});
