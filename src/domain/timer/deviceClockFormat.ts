@@ -1,0 +1,9 @@
+import type { ClockFormat } from '../session/types';
+
+/** This device's UTC offset at `now`, and its locale's 12 or 24-hour habit. */
+export const getDeviceClockFormat = (now: number): ClockFormat => ({
+  utcOffsetMinutes: 0 - new Date(now).getTimezoneOffset(),
+  hour12:
+    new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions()
+      .hour12 ?? false,
+});

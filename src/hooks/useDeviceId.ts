@@ -1,0 +1,4 @@
+import { getDeviceId } from '../redux/session/clientThunks';
+import { useAppDispatch } from './useRedux';
+
+export const useDeviceId = () => useAppDispatch()(getDeviceId());
