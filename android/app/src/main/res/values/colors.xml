@@ -1,0 +1,4 @@
+<resources>
+  <color name="background">#F9FAF9</color>
+  <color name="primary">#047857</color>
+</resources>

@@ -1,0 +1,12 @@
+<!--
+  From Android 12, allowBackup="false" does not stop a device-to-device transfer.
+  A copy of the device secret must not reach a second phone.
+-->
+<data-extraction-rules>
+  <device-transfer>
+    <exclude domain="root" path="." />
+    <exclude domain="file" path="." />
+    <exclude domain="database" path="." />
+    <exclude domain="sharedpref" path="." />
+  </device-transfer>
+</data-extraction-rules>
