@@ -12,11 +12,11 @@ type Route = { method: string; path: string | RegExp; handler: HttpHandler };
 const tokenRequestSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({
-    deviceId: v.pipe(v.string(), v.uuid()),
-    deviceSecret: v.pipe(v.string(), v.uuid()),
-  }),
+  v.object({ deviceId: v.string(), deviceSecret: v.string() }),
 );
+
+const UUID_V4_PATTERN =
+  /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[\da-f]{4}-[\da-f]{12}$/i;
 
 export const createProblemResponse = (
   status: number,
@@ -62,7 +62,10 @@ export class HttpApi {
     const body = v.safeParse(tokenRequestSchema, await request.text());
     if (!body.success) return createProblemResponse(400, 'invalid_request');
     const { deviceId, deviceSecret } = body.output;
-    if (deriveDeviceId(deviceSecret) !== deviceId) {
+    if (
+      !UUID_V4_PATTERN.test(deviceSecret) ||
+      deriveDeviceId(deviceSecret) !== deviceId
+    ) {
       return createProblemResponse(401, 'unauthorized');
     }
     return Response.json({

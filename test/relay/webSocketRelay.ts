@@ -40,7 +40,6 @@ const attachSocket = (core: RelayCore, socket: WebSocket) => {
   });
   socket.on('close', () => connection.release());
   socket.on('error', () => connection.release());
-  return connection;
 };
 
 /** Serves the in-memory relay over HTTP and WebSocket on a free loopback port. */
@@ -59,17 +58,14 @@ export const startWebSocketRelay = async ({
     outgoing.writeHead(response.status, Object.fromEntries(response.headers));
     outgoing.end(Buffer.from(await response.arrayBuffer()));
   });
-  const socketServer = new WebSocketServer({
+  const socketServer: WebSocketServer = new WebSocketServer({
     server,
     path: SOCKET_PATH,
     maxPayload: limits.payloadFrameBytes,
+    verifyClient: (_, decide) =>
+      decide(socketServer.clients.size < socketsPerAddress, 429),
   });
-  socketServer.on('connection', socket => {
-    const connection = attachSocket(core, socket);
-    if (socketServer.clients.size > socketsPerAddress) {
-      connection.close(CloseCode.limitExceeded);
-    }
-  });
+  socketServer.on('connection', socket => attachSocket(core, socket));
 
   return {
     url,
