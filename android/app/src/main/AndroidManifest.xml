@@ -5,6 +5,7 @@
   <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.VIBRATE" />
+  <uses-permission android:name="com.android.vending.BILLING" />
   <!-- expo-audio's setAudioModeAsync sets the output route. -->
   <uses-permission android:name="android.permission.MODIFY_AUDIO_SETTINGS" />
 
