@@ -1,7 +1,13 @@
 import { layoutCaptions } from './captions';
 import type { StageContent } from './content';
 import { layoutPage, layoutTimer } from './digits';
-import { alignRect, createBox, createPill, splitBottom } from './geometry';
+import {
+  alignRect,
+  createBox,
+  createPill,
+  insetRect,
+  splitBottom,
+} from './geometry';
 import { layoutMessage } from './message';
 import { BLANK_COLORS } from './palette';
 import { getLandscapeRegions, getPortraitRegions } from './regions';
@@ -22,6 +28,7 @@ const MIN_SHORT_SIDE_UNITS = 340;
 const OVERSCAN_SHARE = 0.05;
 const STATUS_ROW_GAP = 6;
 const FRAME_WIDTH = 10;
+const FRAME_RADIUS = 36;
 const BLANK_DOT_SIZE = 6;
 
 export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -58,6 +65,24 @@ const layoutBlankDot = (
       ? BLANK_COLORS.connectedDot
       : BLANK_COLORS.disconnectedDot,
   );
+};
+
+/** Square outside and round inside, so it suits both a TV and a phone. */
+const layoutOvertimeFrame = (
+  { timer, palette }: StageContent,
+  size: Size,
+  unit: number,
+) => {
+  if (timer?.tone !== 'overrun') return [];
+  const rect = { left: 0, top: 0, ...size };
+  return [
+    createBox('stage-overtime-frame', rect, { fill: palette.accent }),
+    createBox(
+      'stage-overtime-interior',
+      insetRect(rect, FRAME_WIDTH * unit, FRAME_WIDTH * unit),
+      { fill: palette.background, borderRadius: FRAME_RADIUS * unit },
+    ),
+  ];
 };
 
 const layoutBody = (
@@ -103,13 +128,8 @@ const layoutElements = (
       ...layoutStatusRow(tagOnly, statusRow, context),
     ];
   }
-  const overtimeFrame = createBox(
-    'stage-overtime-frame',
-    { left: 0, top: 0, ...size },
-    { borderColor: content.palette.accent, borderWidth: FRAME_WIDTH * unit },
-  );
   return [
-    ...(content.timer?.tone === 'overrun' ? [overtimeFrame] : []),
+    ...layoutOvertimeFrame(content, size, unit),
     ...layoutBody(content, body, context),
     ...layoutStatusRow(content, statusRow, context),
   ];

@@ -1,0 +1,76 @@
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useCallback } from 'react';
+import { Button, EmptyState, Screen } from '../../components/Common';
+import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
+import type { ConnectionStatus } from '../../realtime/types';
+import { leaveSession } from '../../redux/session/connection';
+import { selectMembership } from '../../redux/session/selectors';
+import { joinSession } from '../../redux/session/sessionThunks';
+import { useAndroidBack } from './useAndroidBack';
+
+const NOTICES = {
+  replaced: {
+    title: 'Opened somewhere else',
+    message:
+      'This device has joined the session a second time, so this display has stopped.',
+  },
+  removed: {
+    title: 'Disconnected by the host',
+    message: 'Ask the host before you join again. The session is under Recent.',
+  },
+  pin: {
+    title: 'Wrong PIN',
+    message: 'Ask the host for the code and PIN, then join again.',
+  },
+  limit: {
+    title: 'Session full — host needs Pro',
+    message: 'Ask the host to disconnect a display or upgrade, then try again.',
+  },
+  locked: {
+    title: 'Joining is locked',
+    message: 'Ask the host to unlock joining, then try again.',
+  },
+};
+
+type StoppedReason = keyof typeof NOTICES;
+
+/** Null while the client is connected or still retrying. */
+export const getStoppedReason = (
+  status: ConnectionStatus,
+): StoppedReason | null => {
+  if (status.phase === 'denied') {
+    return status.isRetrying ? null : status.reason;
+  }
+  return status.phase === 'replaced' || status.phase === 'removed'
+    ? status.phase
+    : null;
+};
+
+type StoppedNoticeProps = { reason: StoppedReason };
+
+/** Replaces the stage, whose content would otherwise go stale unnoticed. */
+export const StoppedNotice = ({ reason }: StoppedNoticeProps) => {
+  const dispatch = useAppDispatch();
+  const membership = useAppSelector(selectMembership);
+  const canRetry = reason !== 'removed' && reason !== 'pin';
+  const leave = useCallback(() => dispatch(leaveSession()), [dispatch]);
+  useAndroidBack(leave);
+
+  return (
+    <Screen circle={false}>
+      <EmptyState icon={Unplug} tone="warning" {...NOTICES[reason]}>
+        {canRetry && membership && (
+          <Button
+            label="Try again"
+            onPress={() => void dispatch(joinSession(membership))}
+          />
+        )}
+        <Button
+          label="Leave"
+          variant={canRetry ? 'tertiary' : 'primary'}
+          onPress={leave}
+        />
+      </EmptyState>
+    </Screen>
+  );
+};
