@@ -93,7 +93,7 @@ export type ControllerClientOptions = SessionClientOptions & {
   isNewSession: boolean;
 };
 
-/** Connects when it is created. */
+/** Connects when it is created, with the status `connecting`. */
 export type SessionClient = {
   /** Whole milliseconds, or null until a clock offset is known. */
   getSessionTime(): number | null;

@@ -1,0 +1,106 @@
+import { hashPin } from '../domain/session/identity';
+import { stampChange } from '../domain/session/merge';
+import { fitsPayloadLimit } from '../domain/session/payload';
+import type { RoleHandler } from './admittedSession';
+import type { Channel } from './channel';
+import { startConnection } from './connection';
+import { createSessionContext } from './context';
+import { createDeliveryTracker } from './deliveryTracker';
+import { createJoinResponder } from './joinResponder';
+import type { MessageOf } from './messages';
+import { createPinLockout } from './pinLockout';
+import { createSessionClient } from './sessionClient';
+import { createStateSync, type StateSync } from './stateSync';
+import type { ControllerClient, ControllerClientOptions } from './types';
+
+export const createControllerClient = (
+  options: ControllerClientOptions,
+): ControllerClient => {
+  const context = createSessionContext(options);
+  const { api, store, clock, roster } = context;
+  const pinHash = hashPin(options.code, options.pin);
+  const pinLockout = createPinLockout(context);
+  const delivery = createDeliveryTracker(context);
+  let expectsPeers = !options.isNewSession;
+  /** Null unless the status is `online`. */
+  let onlineStateSync: StateSync | null = null;
+
+  const createHandler = (channel: Channel): RoleHandler => {
+    const stateSync = createStateSync(context, channel, delivery);
+    const joinResponder = createJoinResponder(context, channel, {
+      expectedPinHash: pinHash,
+      pinLockout,
+      expectsPeers,
+    });
+
+    const answerPing = ({ senderId, sentAt }: MessageOf<'ping'>) => {
+      const sessionTime = clock.getMeasuredTime();
+      if (sessionTime === null) return;
+      channel.send({
+        type: 'pong',
+        recipientId: senderId,
+        sentAt,
+        sessionTime,
+      });
+    };
+
+    return {
+      expectsPeers,
+      isPeer: ({ senderId }) => !joinResponder.isEvicted(senderId),
+      handleMessage: message => {
+        switch (message.type) {
+          case 'join':
+            return joinResponder.handleJoin(message);
+          case 'state':
+          case 'snapshot':
+            return stateSync.mergeMessage(message);
+          case 'snapshot_request':
+            return stateSync.sendSnapshot(message.senderId);
+          case 'ping':
+            return answerPing(message);
+        }
+      },
+      onSynced: () => {
+        onlineStateSync = stateSync;
+        if (delivery.isPending()) stateSync.publishState();
+        joinResponder.handleSynced();
+      },
+      onClose: () => {
+        onlineStateSync = null;
+        expectsPeers = true;
+      },
+    };
+  };
+
+  const connection = startConnection(context, {
+    role: 'controller',
+    getJoinSecret: () => ({ pinHash }),
+    createHandler,
+  });
+
+  return {
+    ...createSessionClient(context, connection),
+    applyChange: change => {
+      const stateSync = onlineStateSync;
+      const state = store.getState();
+      const now = clock.getTime();
+      if (!stateSync || !state || now === null) return 'offline';
+      const author = { deviceId: api.deviceId, now };
+      const nextState = stampChange(state, change(state, now), author);
+      if (nextState === state) return 'unchanged';
+      if (!fitsPayloadLimit(nextState)) return 'tooLarge';
+      delivery.recordChange();
+      store.setState(nextState);
+      stateSync.publishState();
+      return 'applied';
+    },
+    disconnectDevice: recipientId => {
+      const session = connection.getSession();
+      if (!session) return;
+      session.send({ type: 'disconnect_device', recipientId });
+      // The relay sends no `leave` for a device that has no socket.
+      roster.removePeer(recipientId);
+    },
+    liftPinLockout: pinLockout.lift,
+  };
+};
