@@ -42,7 +42,9 @@ export const BottomSheet = ({
           }
         />
       </View>
-      <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
+      <FormScrollView fitsContent contentStyle={styles.content}>
+        {children}
+      </FormScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Overlay>
   );

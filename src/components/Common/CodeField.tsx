@@ -75,7 +75,7 @@ const createStyles = ({ colors, radius }: Theme) =>
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      maxWidth: 64,
+      maxWidth: 54,
       height: 58,
       borderRadius: radius.tile,
       borderColor: colors.outline,

@@ -41,7 +41,7 @@ export const ConfirmDialog = ({
 }: ConfirmDialogProps) =>
   visible && (
     <Overlay label={title} placement="center" onClose={onCancel}>
-      <FormScrollView contentStyle={styles.content}>
+      <FormScrollView fitsContent contentStyle={styles.content}>
         <View style={styles.heading}>
           {icon && (
             <IconTile

@@ -46,9 +46,9 @@ export const EmptyState = ({
 
 const styles = StyleSheet.create({
   container: {
-    flexGrow: 1,
+    // In Yoga, flexGrow would also stretch a Card around this view.
+    marginVertical: 'auto',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 16,
     paddingHorizontal: 8,
     paddingVertical: 24,

@@ -13,14 +13,15 @@ import {
 const INPUT_CLEARANCE = 48;
 
 type FormScrollViewProps = {
-  style?: StyleProp<ViewStyle>;
+  /** Takes the height of its content, where it would fill its parent. */
+  fitsContent?: boolean;
   contentStyle: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** Scrolls its focused input into view once the keyboard has shrunk it. */
 export const FormScrollView = ({
-  style,
+  fitsContent = false,
   contentStyle,
   children,
 }: FormScrollViewProps) => {
@@ -49,7 +50,7 @@ export const FormScrollView = ({
   return (
     <ScrollView
       ref={scrollViewRef}
-      style={style}
+      style={fitsContent && styles.fit}
       contentContainerStyle={styles.fill}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
@@ -72,4 +73,7 @@ export const FormScrollView = ({
   );
 };
 
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  fit: { flexGrow: 0 },
+});

@@ -24,9 +24,8 @@ export const LoadingState = ({ message }: LoadingStateProps) => {
 
 const styles = StyleSheet.create({
   container: {
-    flexGrow: 1,
+    marginVertical: 'auto',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 12,
     padding: 24,
   },

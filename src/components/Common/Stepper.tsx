@@ -51,6 +51,11 @@ export const Stepper = ({
 );
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  value: { flexGrow: 1, flexShrink: 1, minWidth: 72, fontSize: 30 },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  value: { flexShrink: 1, minWidth: 72, fontSize: 30 },
 });
