@@ -1,12 +1,13 @@
 import { spawnSync } from 'node:child_process';
-import path from 'node:path';
+
+const SCRIPT_PATH =
+  require.resolve('../../scripts/native/checkReleaseEnvironment.mjs');
 
 const runCheck = (platform, env) =>
-  spawnSync(
-    process.execPath,
-    [path.join(__dirname, 'checkReleaseEnvironment.mjs'), platform],
-    { env, encoding: 'utf8' },
-  );
+  spawnSync(process.execPath, [SCRIPT_PATH, platform], {
+    env,
+    encoding: 'utf8',
+  });
 
 const IOS_ENVIRONMENT = {
   EXPO_PUBLIC_SERVER_URL: 'https://wingcue.example.com',
