@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { buildGoBinary } from './serverBuild';
 import { findFreePort, LOOPBACK_HOST, ServerProcess } from './serverProcess';
@@ -8,7 +9,10 @@ export const TEST_SIGNING_KEY = randomBytes(32).toString('hex');
 
 type Environment = Record<string, string>;
 
-const startEntry = async (binaryPath: string, environment: Environment) => {
+const startEntry = async (
+  binaryPath: string,
+  environment: NodeJS.ProcessEnv,
+) => {
   const port = await findFreePort();
   const url = `http://${LOOPBACK_HOST}:${port}`;
   return new ServerProcess({
@@ -71,6 +75,12 @@ export const startCluster = async (
   };
 };
 
+/** Routes that use the database answer 503 until migrations have been checked. */
+const waitForDatabase = async (serverUrl: string) => {
+  const logoUrl = `${serverUrl}/v1/logos/${'0'.repeat(32)}`;
+  while ((await fetch(logoUrl)).status === 503) await sleep(20);
+};
+
 export type DevServer = { server: ServerProcess; stop(): Promise<void> };
 
 /** Starts the dev entry on a new database, which stop drops. */
@@ -87,6 +97,7 @@ export const startDevServer = async (
     DATABASE_URL: databaseUrl.href,
     ...environment,
   });
+  await waitForDatabase(server.url);
   return {
     server,
     stop: async () => {
