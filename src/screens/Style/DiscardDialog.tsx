@@ -1,0 +1,36 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from '../../components/Common';
+
+type DiscardDialogProps = { hasChanges: boolean };
+
+/** Asks before any navigation that would drop unsaved changes. */
+export const DiscardDialog = ({ hasChanges }: DiscardDialogProps) => {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    blockedAction && (
+      <ConfirmDialog
+        visible
+        destructive
+        title="Discard your changes?"
+        message="They aren’t on the stage until you save them."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+        onCancel={() => setBlockedAction(null)}
+      />
+    )
+  );
+};

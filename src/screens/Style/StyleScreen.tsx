@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Screen } from '../../components/Common';
+import { ColorsCard } from '../../components/Style/ColorsCard';
+import { LayoutCard } from '../../components/Style/LayoutCard';
+import { PresetsCard } from '../../components/Style/PresetsCard';
+import { StylePreview } from '../../components/Style/StylePreview';
+import { WarningCard } from '../../components/Style/WarningCard';
+import { hasPro as sessionHasPro } from '../../domain/session/admission';
+import type { ColorKey } from '../../domain/style/colors';
+import type { PreviewMode } from '../../domain/style/preview';
+import { useServices } from '../../hooks/useServices';
+import { useSessionClock } from '../../hooks/useSessionClock';
+import { useSessionState } from '../../hooks/useSessionState';
+import { useStyles } from '../../hooks/useStyles';
+import type { ScreenProps } from '../../navigation/types';
+import { DiscardDialog } from './DiscardDialog';
+import { SaveBar } from './SaveBar';
+import { createStyles } from './StyleScreen.styles';
+import { useStyleDraft } from './useStyleDraft';
+
+const PREVIEW_MODES: Record<ColorKey, PreviewMode> = {
+  fg: 'live',
+  bg: 'live',
+  warn: 'warning',
+  overrun: 'overrun',
+};
+
+export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
+  const styles = useStyles(createStyles);
+  const { width, height } = useWindowDimensions();
+  const { runtime } = useServices();
+  const getSessionTime = useSessionClock();
+  const session = useSessionState(state => state.session);
+  const { saved, draft, hasChanges, editDraft, saveDraft } = useStyleDraft();
+  const [previewMode, setPreviewMode] = useState<PreviewMode>('live');
+  const hasPro = sessionHasPro(
+    session,
+    getSessionTime() ?? runtime.getWallTime(),
+  );
+  const isLandscape = width > height;
+  const { warnAtMs, ...style } = draft;
+  const openUpgrade = () => navigation.navigate('Upgrade');
+
+  return (
+    <Screen
+      title="Style"
+      subtitle={hasChanges ? 'Not saved yet' : 'How the stage looks'}
+      onBack={navigation.goBack}
+      scroll={false}
+      wide={isLandscape}
+      contentStyle={isLandscape ? styles.columns : styles.rows}
+      footer={
+        <SaveBar
+          saved={saved}
+          draft={draft}
+          hasPro={hasPro}
+          onSave={saveDraft}
+          onUpgrade={openUpgrade}
+        />
+      }
+    >
+      <View style={isLandscape && styles.previewColumn}>
+        <StylePreview
+          draft={draft}
+          mode={previewMode}
+          onChangeMode={setPreviewMode}
+        />
+      </View>
+      <ScrollView style={styles.list} contentContainerStyle={styles.cards}>
+        <LayoutCard style={style} onChange={editDraft} />
+        <PresetsCard
+          style={style}
+          hasPro={hasPro}
+          onChange={editDraft}
+          onUpgrade={openUpgrade}
+        />
+        <ColorsCard
+          colors={style}
+          hasPro={hasPro}
+          onChange={editDraft}
+          onFocusColor={key => setPreviewMode(PREVIEW_MODES[key])}
+        />
+        <WarningCard
+          warnAtMs={warnAtMs}
+          onChange={newWarnAtMs => editDraft({ warnAtMs: newWarnAtMs })}
+        />
+      </ScrollView>
+      <DiscardDialog hasChanges={hasChanges} />
+    </Screen>
+  );
+};
