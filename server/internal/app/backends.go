@@ -83,6 +83,7 @@ func (b *backends) runBackgroundWork(ctx context.Context, logger *slog.Logger, r
 		return nil
 	}
 	b.isMigrated.Store(true)
+	logger.Info("database migrated")
 	if !b.hasJobs() {
 		return nil
 	}

@@ -91,7 +91,7 @@ func (p *TrustedProxy) UnmarshalText(text []byte) error {
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {
-		return Config{}, err
+		return Config{}, describeParseErrors(err)
 	}
 	config.PublicURL = strings.TrimSuffix(config.PublicURL, "/")
 	for index, fingerprint := range config.Website.AndroidCertFingerprints {
