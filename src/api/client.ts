@@ -1,5 +1,6 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import createClient from 'openapi-fetch';
-import { deriveDeviceId, generateUuid } from '../domain/session/identity';
+import { deriveDeviceId } from '../domain/session/joinCredentials';
 import type { Runtime } from '../realtime/runtime';
 import type { components, paths } from './schema';
 
@@ -49,6 +50,7 @@ type Reply<Data> = {
 type RequestInit = { signal: AbortSignal; headers?: Record<string, string> };
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const INSTANCE_ID_BYTE_COUNT = 8;
 
 const sendRequest = async <Data>(
   request: (init: RequestInit) => Promise<Reply<Data>>,
@@ -128,7 +130,7 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
 
   return {
     deviceId,
-    instanceId: generateUuid(runtime.getRandomBytes),
+    instanceId: bytesToHex(runtime.getRandomBytes(INSTANCE_ID_BYTE_COUNT)),
     serverUrl,
     getDeviceToken,
     discardDeviceToken,

@@ -1,4 +1,4 @@
-import { hashPin } from '../domain/session/identity';
+import { hashPin } from '../domain/session/joinCredentials';
 import { stampChange } from '../domain/session/merge';
 import { fitsPayloadLimit } from '../domain/session/payload';
 import type { RoleHandler } from './admittedSession';
