@@ -1,22 +1,30 @@
 import { useCallback } from 'react';
 import { OverlayProvider, TapFeedbackProvider } from './components/Common';
+import { ErrorBoundary } from './components/ErrorBoundary/ErrorBoundary';
 import { ThemeProvider } from './context/ThemeContext';
 import { useHaptics } from './hooks/useHaptics';
+import { useIncomingJoinLink } from './hooks/useIncomingJoinLink';
 import { useAppSelector } from './hooks/useRedux';
+import { JoinLinkOpener } from './navigation/JoinLinkOpener';
 import { Root } from './navigation/Root';
 
-/** The providers that depend on the user's settings. */
+/** What needs the store and must outlive a screen's error. */
 export const AppShell = () => {
   const appearance = useAppSelector(root => root.settings.appearance);
   const playHaptic = useHaptics();
   const playTapHaptic = useCallback(() => playHaptic('tap'), [playHaptic]);
+  const { link, clearLink } = useIncomingJoinLink();
 
   return (
     <ThemeProvider appearance={appearance}>
       <TapFeedbackProvider onTap={playTapHaptic}>
-        <OverlayProvider>
-          <Root />
-        </OverlayProvider>
+        <ErrorBoundary>
+          <OverlayProvider>
+            <Root>
+              {link && <JoinLinkOpener link={link} onHandled={clearLink} />}
+            </Root>
+          </OverlayProvider>
+        </ErrorBoundary>
       </TapFeedbackProvider>
     </ThemeProvider>
   );

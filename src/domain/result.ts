@@ -11,3 +11,6 @@ export const fail = (message: string): Result<never> => ({
   ok: false,
   message,
 });
+
+export const getErrorMessage = (result: Result<unknown>) =>
+  result.ok ? undefined : result.message;

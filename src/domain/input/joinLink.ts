@@ -13,7 +13,7 @@ export type JoinLink = {
 const JOIN_QUERY = /\/(?:join|display)\/?\?([^\s#<>"]*)/i;
 
 const readParameter = (parameters: URLSearchParams, name: string) =>
-  (parameters.get(name) ?? '').replace(/[.,;:!?)\]]$/, '');
+  (parameters.get(name) ?? '').replace(/[.,;:!?)\]]{1,3}$/, '');
 
 /** Returns null if `text` holds no link with a valid code. */
 export const parseJoinLink = (text: string): JoinLink | null => {

@@ -25,26 +25,37 @@ export const writeDocument = (
 export const removeDocument = (storage: KeyValueStorage, name: string) =>
   storage.removeItem(getKey(name));
 
+const countItems = (value: unknown) =>
+  Array.isArray(value) ? value.length : 0;
+
+const parseDocument = <Data>(
+  text: string,
+  schema: v.GenericSchema<unknown, Data>,
+) => {
+  const envelope = v.safeParse(envelopeSchema, text);
+  const result = envelope.success && v.safeParse(schema, envelope.output.data);
+  if (!result || !result.success) return { data: undefined, isDamaged: true };
+  const isDamaged =
+    countItems(result.output) < countItems(envelope.output.data);
+  return { data: result.output, isDamaged };
+};
+
 /**
- * Resolves to undefined if the document is missing or unreadable, and never
- * rejects. Unreadable text is copied aside, since the next write replaces it.
+ * Resolves to undefined if the document is missing or unreadable: a storage
+ * failure must not block start-up. Damaged text is copied aside, since the next
+ * write replaces it.
  */
 export const readDocument = async <Data>(
   storage: KeyValueStorage,
   name: string,
   schema: v.GenericSchema<unknown, Data>,
-): Promise<Data | undefined> => {
-  try {
-    const text = await storage.getItem(getKey(name));
-    if (text === null) return undefined;
-    const envelope = v.safeParse(envelopeSchema, text);
-    const data = envelope.success && v.safeParse(schema, envelope.output.data);
-    if (data && data.success) return data.output;
-    await storage.setItem(`${getKey(name)}.damaged`, text);
-  } catch {
-    // A storage failure must not block start-up.
-  }
-  return undefined;
+) => {
+  const key = getKey(name);
+  const text = await storage.getItem(key).catch(() => null);
+  if (text === null) return undefined;
+  const { data, isDamaged } = parseDocument(text, schema);
+  if (isDamaged) await storage.setItem(`${key}.damaged`, text).catch(() => {});
+  return data;
 };
 
 /** A list in which one damaged item does not discard the others. */

@@ -9,7 +9,8 @@ import { readStoredSession } from '../persistence/storedSessions';
 import { removeRecentSession } from '../slices/recentSessionsSlice';
 import { EMPTY_RESUME_DATA, type Membership } from '../slices/sessionSlice';
 import type { AppThunk } from '../thunk';
-import { openSession } from './connection';
+import { leaveSession, openSession } from './connection';
+import { selectJoinStatus } from './selectors';
 
 type SessionIdentity = Parameters<typeof rekeySessionState>[1];
 
@@ -66,11 +67,11 @@ export const replaceSessionCode =
   };
 
 /**
- * Resolves once the client exists; `session.status` tells the outcome. A device
- * that has been in the session with the same secret resumes from what it stored.
+ * Starts connecting; `session.status` tells the outcome. Resolves to true if the
+ * device was in the session with the same secret, and resumed what it stored.
  */
 export const joinSession =
-  (membership: Membership): AppThunk<Promise<void>> =>
+  (membership: Membership): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { services }) => {
     const { code, pin, displayKey } = membership;
     const isKnown = getState().recentSessions.some(
@@ -89,4 +90,10 @@ export const joinSession =
         resumeData: stored?.resumeData ?? EMPTY_RESUME_DATA,
       }),
     );
+    return stored !== undefined;
   };
+
+/** Abandons a join that has not succeeded. A live session is left alone. */
+export const cancelJoin = (): AppThunk => (dispatch, getState) => {
+  if (selectJoinStatus(getState()) !== null) dispatch(leaveSession());
+};

@@ -1,5 +1,6 @@
 import type { ConnectionStatus, SessionStore } from '../../realtime/types';
 import { logDiagnostic } from '../slices/diagnosticsSlice';
+import { clearPinFailures, recordPinFailure } from '../slices/pinAttemptsSlice';
 import { addRecentSession } from '../slices/recentSessionsSlice';
 import { sessionSlice } from '../slices/sessionSlice';
 import type { AppThunk } from '../thunk';
@@ -34,11 +35,17 @@ export const createStoreAdapter =
       setState: state => {
         const isFirstState = getState().session.state === null;
         dispatch(actions.stateChanged(state));
-        if (isFirstState) dispatch(recordSessionUse());
+        if (isFirstState) {
+          dispatch(recordSessionUse());
+          dispatch(clearPinFailures());
+        }
       },
       setStatus: status => {
         dispatch(actions.statusChanged(status));
         logEvent(`status ${describeStatus(status)}`);
+        if (status.phase === 'denied' && status.reason === 'pin') {
+          dispatch(recordPinFailure({ now: services.runtime.getWallTime() }));
+        }
       },
       setPeers: peers => dispatch(actions.peersChanged(peers)),
       setResumeData: data => dispatch(actions.resumeDataChanged(data)),

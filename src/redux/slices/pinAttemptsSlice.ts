@@ -1,18 +1,23 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import {
+  addPinFailure,
+  NO_PIN_ATTEMPTS,
+} from '../../domain/session/pinAttempts';
 
 export const pinAttemptsSchema = v.object({
   failureCount: v.number(),
   blockedUntil: v.number(),
 });
 
-const initialState: v.InferOutput<typeof pinAttemptsSchema> = {
-  failureCount: 0,
-  blockedUntil: 0,
-};
-
 export const pinAttemptsSlice = createSlice({
   name: 'pinAttempts',
-  initialState,
-  reducers: {},
+  initialState: NO_PIN_ATTEMPTS,
+  reducers: {
+    recordPinFailure: (attempts, action: PayloadAction<{ now: number }>) =>
+      addPinFailure(attempts, action.payload.now),
+    clearPinFailures: () => NO_PIN_ATTEMPTS,
+  },
 });
+
+export const { recordPinFailure, clearPinFailures } = pinAttemptsSlice.actions;
