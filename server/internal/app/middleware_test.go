@@ -40,6 +40,12 @@ func TestAnotherOriginCanReadAProblem(t *testing.T) {
 	assert.Equal(t, "*", sendRequest(t, request).header.Get("Access-Control-Allow-Origin"))
 }
 
+func TestAnotherOriginCanReadALegalPage(t *testing.T) {
+	request := startServer(t, newRelaySettings(t)).newRequest(t, http.MethodGet, "/legal/terms", "", nil)
+	request.Header.Set("Origin", "http://localhost:8081")
+	assert.Equal(t, "*", sendUncheckedRequest(t, request).header.Get("Access-Control-Allow-Origin"))
+}
+
 func TestJoinLinkSendsNoReferrer(t *testing.T) {
 	request := startServer(t, newRelaySettings(t)).newRequest(t, http.MethodGet, "/join?c=K7M4QX&p=1234", "", nil)
 	assert.Equal(t, "no-referrer", sendUncheckedRequest(t, request).header.Get("Referrer-Policy"))

@@ -67,9 +67,8 @@ func NewRouter(options Options) *echo.Echo {
 		newRequestRecorder(options.Logger, options.Registerer),
 		middleware.RecoverWithConfig(middleware.RecoverConfig{DisableErrorHandler: true, DisableStackAll: true, LogErrorFunc: attachStack}),
 		middleware.SecureWithConfig(middleware.SecureConfig{ContentTypeNosniff: "nosniff", ReferrerPolicy: "no-referrer"}),
-		// Any origin may call the API, because a bearer token is its only credential.
 		middleware.CORSWithConfig(middleware.CORSConfig{
-			Skipper:      func(c echo.Context) bool { return !strings.HasPrefix(c.Request().URL.Path, "/v1/") },
+			Skipper:      isSameOriginOnly,
 			AllowOrigins: []string{"*"},
 			AllowMethods: []string{http.MethodGet, http.MethodPost},
 			AllowHeaders: []string{echo.HeaderAuthorization, echo.HeaderContentType},
@@ -88,6 +87,13 @@ func NewRouter(options Options) *echo.Echo {
 	router.GET("/v1/logos/:logoId", h.getLogo, venueLimit)
 	router.POST("/v1/support-requests", h.createSupportRequest, newRateLimiter(supportBurst, supportRefillPeriod))
 	return router
+}
+
+// isSameOriginOnly is false for the API, whose only credential is a bearer
+// token, and for the public legal pages.
+func isSameOriginOnly(c echo.Context) bool {
+	path := c.Request().URL.Path
+	return !strings.HasPrefix(path, "/v1/") && !strings.HasPrefix(path, "/legal/")
 }
 
 func (h handlers) getHealth(c echo.Context) error {

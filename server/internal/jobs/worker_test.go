@@ -46,11 +46,16 @@ func newFixture(t *testing.T) *fixture {
 	proxy.IsOnline.Store(true)
 	options.Addr = proxy.Address
 	client := redis.NewClient(options)
-	t.Cleanup(func() { require.NoError(t, client.Close()) })
+	queue := NewQueue(client, testsupport.GenerateName())
+	t.Cleanup(func() {
+		// It fails for a queue that never held a task.
+		_ = asynq.NewInspectorFromRedisClient(client).DeleteQueue(queue.name, true)
+		require.NoError(t, client.Close())
+	})
 
 	db, bucket, mailbox := testsupport.OpenMigratedDatabase(t), testsupport.CreateBucket(t), testsupport.StartMailbox(t)
 	return &fixture{db: db, mailbox: mailbox, redisProxy: proxy, worker: Worker{
-		Queue: NewQueue(client, testsupport.GenerateName()),
+		Queue: queue,
 		Timing: Timing{
 			PollInterval: 50 * time.Millisecond, FirstRetryDelay: time.Millisecond, MaxRetryDelay: time.Millisecond,
 			UndeliveredSchedule: everyDay, ExpirySchedule: everyDay,
