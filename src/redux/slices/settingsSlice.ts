@@ -13,6 +13,7 @@ export const settingsSchema = v.object({
   appearance: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
   vibrationCues: defineSwitch(false),
   chimeCues: defineSwitch(false),
+  hasSeenLeaveHint: defineSwitch(false),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;
