@@ -1,11 +1,8 @@
-import type { DenialReason } from '../domain/session/types';
+import {
+  DENIAL_MESSAGES,
+  WAITING_FOR_HOST_MESSAGE,
+} from '../domain/session/labels';
 import type { ConnectionStatus } from './types';
-
-const DENIAL_TAGS: Record<DenialReason, string> = {
-  pin: 'Wrong PIN',
-  limit: 'Session full — host needs Pro',
-  locked: 'Joining is locked',
-};
 
 /** The small tag that a stage shows, or null while it is online. */
 export const getConnectionTag = (status: ConnectionStatus): string | null => {
@@ -18,9 +15,9 @@ export const getConnectionTag = (status: ConnectionStatus): string | null => {
     case 'reconnecting':
       return 'Reconnecting';
     case 'waitingForHost':
-      return 'Waiting for the host';
+      return WAITING_FOR_HOST_MESSAGE.title;
     case 'denied':
-      return DENIAL_TAGS[status.reason];
+      return DENIAL_MESSAGES[status.reason].title;
     case 'replaced':
       return 'Opened somewhere else';
     case 'removed':

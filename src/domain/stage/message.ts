@@ -8,11 +8,11 @@ import { findFillingFontSize } from './textMetrics';
 const NOMINAL_FONT_SIZE = 54;
 /** Below this size, a message takes a larger share of the stage. */
 const COMFORTABLE_FONT_SIZE = 38;
-const SMALLER_HEIGHT_SHARES = [0.32, 0.44];
+const SMALLER_HEIGHT_SHARES = [0.35, 0.45];
 const MAX_HEIGHT_SHARE = 0.56;
 
 const getTextRect = (rect: Rect, unit: number) =>
-  insetRect(rect, 18 * unit, 10 * unit);
+  insetRect(rect, 18 * unit, 8 * unit);
 
 /** The height that `message` takes from `body`. It ignores the text scale. */
 export const getMessageHeight = (

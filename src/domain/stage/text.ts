@@ -7,7 +7,7 @@ const MAX_PRESERVED_LINE_COUNT = 8;
 
 /** Hebrew, Arabic or a neighboring script, before any left-to-right letter. */
 const STARTS_RIGHT_TO_LEFT =
-  /^[^A-Za-z\u00C0-\u058F\u0900-\u1FFF\u3040-\uD7AF]*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+  /^[^A-Za-z\u00C0-\u058F\u0904-\u1FFF\u3040-\uD7AF]*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /** Drops empty lines, and whitespace whose width differs between platforms. */
 export const normalizeStageText = (text: string) => {

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { AppText, Button, IconButton } from '../../components/Common';
+import { getSessionTitle } from '../../domain/session/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useSessionState } from '../../hooks/useSessionState';
 import { useStyles } from '../../hooks/useStyles';
@@ -23,14 +24,14 @@ type LeavePanelProps = { onClose(): void };
 export const LeavePanel = ({ onClose }: LeavePanelProps) => {
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const { name, code } = useSessionState(state => state.session);
+  const title = useSessionState(state => getSessionTitle(state.session));
   const { phase } = useAppSelector(selectConnectionStatus);
 
   return (
     <View style={styles.panel}>
       <View style={styles.panelText}>
         <AppText variant="label" numberOfLines={1}>
-          {name || `Session ${code}`}
+          {title}
         </AppText>
         <AppText variant="caption" tone="textSecondary">
           {STATUS_DESCRIPTIONS[phase] ?? 'Connecting'}

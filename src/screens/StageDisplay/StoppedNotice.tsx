@@ -1,6 +1,7 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useCallback } from 'react';
 import { Button, EmptyState, Screen } from '../../components/Common';
+import { DENIAL_MESSAGES } from '../../domain/session/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import type { ConnectionStatus } from '../../realtime/types';
 import { leaveSession } from '../../redux/session/connection';
@@ -9,6 +10,7 @@ import { joinSession } from '../../redux/session/sessionThunks';
 import { useAndroidBack } from './useAndroidBack';
 
 const NOTICES = {
+  ...DENIAL_MESSAGES,
   replaced: {
     title: 'Opened somewhere else',
     message:
@@ -17,18 +19,6 @@ const NOTICES = {
   removed: {
     title: 'Disconnected by the host',
     message: 'Ask the host before you join again. The session is under Recent.',
-  },
-  pin: {
-    title: 'Wrong PIN',
-    message: 'Ask the host for the code and PIN, then join again.',
-  },
-  limit: {
-    title: 'Session full — host needs Pro',
-    message: 'Ask the host to disconnect a display or upgrade, then try again.',
-  },
-  locked: {
-    title: 'Joining is locked',
-    message: 'Ask the host to unlock joining, then try again.',
   },
 };
 
