@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card } from '../Common';
+
+const EXAMPLES = [
+  {
+    source: 'A spreadsheet',
+    example:
+      'Copy the titles with their durations or start times, in any order.',
+  },
+  { source: 'A list', example: 'Welcome - 5 min\nKeynote - 1h15' },
+  { source: 'A timetable', example: '9:00 Welcome\n9:05 - 10:20 Keynote' },
+  { source: 'A set list', example: 'One title a line. Each one counts up.' },
+];
+
+export const ImportExamples = () => (
+  <Card overline="What you can paste" style={styles.card}>
+    {EXAMPLES.map(({ source, example }) => (
+      <View key={source} accessible style={styles.row}>
+        <AppText variant="labelSmall" style={styles.source}>
+          {source}
+        </AppText>
+        <AppText variant="caption" tone="textSecondary" style={styles.example}>
+          {example}
+        </AppText>
+      </View>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { gap: 12 },
+  row: { flexDirection: 'row', gap: 8 },
+  source: { flex: 2 },
+  example: { flex: 3 },
+});

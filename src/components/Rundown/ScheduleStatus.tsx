@@ -1,0 +1,50 @@
+import {
+  formatCount,
+  formatDelay,
+  formatShowEnd,
+  isBehind,
+} from '../../domain/rundown/labels';
+import { getSchedule } from '../../domain/rundown/schedule';
+import { getDeviceClockFormat } from '../../domain/timer/deviceClockFormat';
+import { useSessionState } from '../../hooks/useSessionState';
+import { AppText, LIMITED_FONT_SCALE } from '../Common';
+import { useRundown, useSessionSecond } from './useRundown';
+
+const lineProps = {
+  variant: 'caption',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+} as const;
+
+/** How far the show is ahead or behind, and when it should end. */
+export const ScheduleStatus = () => {
+  const { rundown, progress, segments, nextIndex } = useRundown();
+  const timer = useSessionState(state => state.timer);
+  const now = useSessionSecond();
+  if (now === null) return null;
+
+  const schedule = getSchedule({ rundown, progress, timer }, now);
+  const { delayMs, hasEnded } = schedule;
+  const endText = formatShowEnd(schedule, getDeviceClockFormat(now));
+  return (
+    <>
+      {delayMs === null ? (
+        <AppText {...lineProps} tone="textSecondary">
+          {formatCount(segments.length - nextIndex, 'segment')} to go
+        </AppText>
+      ) : (
+        <AppText
+          {...lineProps}
+          tone={isBehind(delayMs) ? 'warning' : 'primary'}
+        >
+          {hasEnded ? 'Finished' : 'Show is'} {formatDelay(delayMs)}
+        </AppText>
+      )}
+      {endText !== null && (
+        <AppText {...lineProps} tone="textSecondary">
+          {endText}
+        </AppText>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,95 @@
+import { HOUR_MS, MINUTE_MS } from '../../time';
+import { isDurationText, parseDuration } from './parseDuration';
+import {
+  isTimeText,
+  measureInterval,
+  parseTimeRange,
+  type TimeOfDay,
+} from './parseTimeOfDay';
+
+// "9:15" is a time of day, or 9 minutes and 15 seconds. These functions tell
+// which from the whole column: start times advance in short steps.
+
+const EARLIEST_DAYTIME_MS = 7 * HOUR_MS;
+const LONG_STEP_MS = 4 * HOUR_MS;
+const SHORT_STEP_MS = 1.5 * HOUR_MS;
+
+const readStartTimes = (values: string[]) =>
+  values.flatMap(value => parseTimeRange(value)?.start ?? []);
+
+/** The share of consecutive times that are `minMs` to `maxMs` apart. */
+const getStepShare = (times: TimeOfDay[], minMs: number, maxMs: number) => {
+  const matchCount = times.filter((time, index) => {
+    const previousTime = times[index - 1];
+    const stepMs = previousTime ? measureInterval(previousTime, time) : null;
+    return stepMs !== null && stepMs >= minMs && stepMs <= maxMs;
+  }).length;
+  return matchCount / Math.max(times.length - 1, 1);
+};
+
+const isOffGrid = (times: TimeOfDay[], gridMs: number) =>
+  times.some(time => time.msSinceMidnight % gridMs !== 0);
+
+/** `isStartExpected`: the column comes before the titles, as start times do. */
+export const classifyTimes = (
+  cells: string[],
+  isStartExpected: boolean,
+): 'start' | 'duration' | 'ambiguous' => {
+  const values = cells.filter(isTimeText);
+  const times = readStartTimes(values);
+  const clockOnlyCount = values.filter(value => !isDurationText(value)).length;
+  const durationOnlyCount = values.length - times.length;
+  if (clockOnlyCount > durationOnlyCount) return 'start';
+  const firstMs = times[0]?.msSinceMidnight ?? 0;
+  if (durationOnlyCount > values.length / 4 || firstMs < HOUR_MS) {
+    return 'duration';
+  }
+
+  const isDaytime = firstMs >= EARLIEST_DAYTIME_MS;
+  if (isStartExpected) {
+    if (times.length === 1) return 'ambiguous';
+    const share = getStepShare(times, 1, LONG_STEP_MS);
+    if (share === 1 || (share > 0.5 && isDaytime)) return 'start';
+    return share === 0.5 && isOffGrid(times, HOUR_MS) && isDaytime
+      ? 'start'
+      : 'duration';
+  }
+  if (times.length < 3 || getStepShare(times, 1, SHORT_STEP_MS) < 0.75) {
+    return 'duration';
+  }
+  if (isDaytime && isOffGrid(times, HOUR_MS)) return 'start';
+  return isOffGrid(times, 5 * MINUTE_MS) ? 'duration' : 'ambiguous';
+};
+
+/** Whether each end follows its start, and the next start follows that end. */
+export const areEndTimes = (startCells: string[], endCells: string[]) => {
+  const pairs = startCells
+    .map((start, index) => readStartTimes([start, endCells[index] ?? '']))
+    .filter(pair => pair.length === 2);
+  const timedRowCount = endCells.filter(isTimeText).length;
+  return (
+    pairs.length > timedRowCount / 2 &&
+    getStepShare(pairs.flat(), 0, LONG_STEP_MS) >= 0.75
+  );
+};
+
+/** Whether durations such as "0:30" match the start times only as "h:mm". */
+export const areHoursAndMinutes = (
+  startCells: string[],
+  durationCells: string[],
+  endCells: string[],
+) =>
+  durationCells.some((cell, index) => {
+    const range = parseTimeRange(startCells[index] ?? '');
+    const endText = endCells[index] || (startCells[index + 1] ?? '');
+    const end = range?.end ?? parseTimeRange(endText)?.start;
+    const duration = parseDuration(cell, 'hoursAndMinutes');
+    return (
+      /^\d+:\d\d$/.test(cell) &&
+      range &&
+      end &&
+      duration.ok &&
+      duration.value > 0 &&
+      duration.value === measureInterval(range.start, end)
+    );
+  });

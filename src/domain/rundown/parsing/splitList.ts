@@ -1,0 +1,88 @@
+import { isBareNumber, parseDuration } from './parseDuration';
+import { isTimeText, parseTimeRange } from './parseTimeOfDay';
+import { quoteValue } from './quote';
+import { getCell, type Row } from './row';
+import { splitLine, trimSeparators, type LineTime } from './splitLine';
+
+/** The cell index of the title in the rows that `splitList` returns. */
+export const LIST_TITLE_INDEX = 1;
+
+/** No title ends this way, whereas "John 3:16" and "Hits of the 90s" do. */
+const EXPLICIT_TIME = /(min|minute|sec|hour|hr)s?\.?$|\dh ?\d|[ap]\.?m\.?$/i;
+const AFTER_LAST_SEPARATOR = /^.+(?: [-–—] |: | \()([^()]+)\)?$/;
+const ENDS_IN_UNIT = /(^|[\d ])(mins?|minutes|secs?|hrs?)\.?$/i;
+const MISTYPED_TIME =
+  /^(?!\d{4}$)(?:[-~]?\d[\d:.,-]* ?[a-z]{0,3}\??|tb[acd]|\?+)$/i;
+
+const isCertain = (time: LineTime) =>
+  time.isSeparated || EXPLICIT_TIME.test(time.text);
+
+const isClockTime = (time: LineTime | undefined) =>
+  time !== undefined && parseTimeRange(time.text) !== null;
+
+/** The error for a line that ends in a failed attempt at a duration. */
+const findMistypedDuration = (title: string, isTimedList: boolean) => {
+  const ending = AFTER_LAST_SEPARATOR.exec(title.slice(-100))?.[1] ?? '';
+  const isAttempt =
+    ENDS_IN_UNIT.test(ending) || (isTimedList && MISTYPED_TIME.test(ending));
+  const duration = parseDuration(ending);
+  return isAttempt && !duration.ok ? duration.message : undefined;
+};
+
+/**
+ * Turns the lines in column `index` into rows of three cells: the time before
+ * the title, the title, and the time after it. A time that only a space sets
+ * off counts if the list is mostly written that way.
+ */
+export const splitList = (rows: Row[], index: number): Row[] => {
+  const lines = rows.map(row => ({ row, ...splitLine(getCell(row, index)) }));
+  type Line = (typeof lines)[number];
+  const countLines = (predicate: (line: Line) => unknown) =>
+    lines.filter(predicate).length;
+
+  const majority = lines.length / 2;
+  const hasLeadingTimes =
+    countLines(line => line.leading) > majority ||
+    countLines(line => isClockTime(line.leading)) > 1;
+  const hasSpacedTrailingTimes =
+    countLines(line => line.trailing?.isSeparated === false) > majority;
+  const hasTrailingTimes = lines.some(
+    ({ trailing }) => trailing && isCertain(trailing),
+  );
+
+  return lines.map(({ row, text, leading, trailing }) => {
+    // A last line with only a time gives the end of the line above it.
+    if (hasLeadingTimes && isTimeText(text)) return { ...row, cells: [text] };
+
+    const isLeadingUsed =
+      leading !== undefined &&
+      (hasLeadingTimes ||
+        (!trailing && leading.isSeparated && !isBareNumber(leading.text)));
+    const isTrailingUsed =
+      trailing !== undefined && (hasSpacedTrailingTimes || isCertain(trailing));
+    const untimedText = isLeadingUsed ? leading.rest : text;
+    if (isTrailingUsed) {
+      const prefix =
+        leading && !isLeadingUsed ? text.slice(0, -leading.rest.length) : '';
+      const leadingText = isLeadingUsed ? leading.text : '';
+      return {
+        ...row,
+        cells: [leadingText, prefix + trailing.rest, trailing.text],
+      };
+    }
+
+    const title = trimSeparators(untimedText);
+    if (isLeadingUsed) {
+      const cells = hasLeadingTimes
+        ? [leading.text, title, '']
+        : ['', title, leading.text];
+      return { ...row, cells };
+    }
+    const doubtfulTime = title === text ? (trailing ?? leading) : undefined;
+    const error =
+      doubtfulTime && hasTrailingTimes
+        ? `${quoteValue(doubtfulTime.text)} could be a duration or part of the title. End the line with a dash, then the duration if it has one.`
+        : findMistypedDuration(title, hasTrailingTimes);
+    return { ...row, cells: ['', title, ''], error: row.error ?? error };
+  });
+};

@@ -1,0 +1,78 @@
+import type { Sections, Segment, SegmentRun, Timer } from '../session/types';
+import { getRemainingMs, isCountingDown, resolveTimer } from '../timer/timer';
+import { getPosition, sumDurations } from './segments';
+
+export type Schedule = {
+  /** Positive when behind. Null before the first Start, or with no plan. */
+  delayMs: number | null;
+  /** Null if no segment has a duration. The actual end, once it has ended. */
+  endAt: number | null;
+  /** A segment with no duration is still to finish, so `endAt` is a minimum. */
+  isEndOpen: boolean;
+  hasEnded: boolean;
+};
+
+export const getActualMs = (run: SegmentRun, now: number) =>
+  Math.max((run.endedAt ?? now) - run.startedAt, 0);
+
+/** Follows the countdown, so that a pause or an added minute moves the end. */
+const getSegmentRemainingMs = (
+  { durationMs }: Segment,
+  run: SegmentRun | undefined,
+  timer: Timer,
+  now: number,
+) => {
+  const elapsedMs = run?.endedAt === null ? getActualMs(run, now) : 0;
+  const remainingMs = isCountingDown(timer)
+    ? getRemainingMs(timer, now)
+    : (durationMs ?? 0) - elapsedMs;
+  return Math.max(remainingMs, 0);
+};
+
+/**
+ * Compares the expected end with the planned end, which is the first Start
+ * plus the planned durations. A gap therefore puts the show behind, a skipped
+ * segment puts it ahead, and a segment with no duration does neither.
+ */
+export const getSchedule = (
+  state: Pick<Sections, 'rundown' | 'progress' | 'timer'>,
+  now: number,
+): Schedule => {
+  const { segments } = state.rundown;
+  const { runs } = state.progress;
+  const { current, next, nextIndex } = getPosition(segments, state.progress);
+  const reachedSegments = segments.slice(0, nextIndex);
+  const upcomingSegments = segments.slice(nextIndex);
+  const reachedRuns = reachedSegments.flatMap(({ id }) => runs[id] ?? []);
+
+  const hasEnded = !current && !next && reachedRuns.length > 0;
+  const isEndOpen =
+    current?.durationMs === null ||
+    upcomingSegments.some(({ durationMs }) => durationMs === null);
+  if (sumDurations(segments) === 0) {
+    return { delayMs: null, endAt: null, isEndOpen, hasEnded };
+  }
+
+  const timer = resolveTimer(state.timer, now);
+  const currentRemainingMs = current
+    ? getSegmentRemainingMs(current, runs[current.id], timer, now)
+    : 0;
+  const endAt = hasEnded
+    ? Math.max(...reachedRuns.map(run => run.endedAt ?? run.startedAt))
+    : now + currentRemainingMs + sumDurations(upcomingSegments);
+  if (reachedRuns.length === 0) {
+    return { delayMs: null, endAt, isEndOpen, hasEnded };
+  }
+
+  const plannedSegments = segments.slice(
+    reachedSegments.findIndex(({ id }) => runs[id]),
+  );
+  const unplannedMs = reachedSegments
+    .flatMap(({ id, durationMs }) => (durationMs ? [] : (runs[id] ?? [])))
+    .reduce((sum, run) => sum + getActualMs(run, now), 0);
+  const plannedEndAt =
+    Math.min(...reachedRuns.map(run => run.startedAt)) +
+    sumDurations(plannedSegments) +
+    unplannedMs;
+  return { delayMs: endAt - plannedEndAt, endAt, isEndOpen, hasEnded };
+};

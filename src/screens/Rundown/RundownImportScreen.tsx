@@ -1,0 +1,182 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Screen,
+  showToast,
+  TextField,
+} from '../../components/Common';
+import { ApplySegmentsDialog } from '../../components/Rundown/ApplySegmentsDialog';
+import { ImportErrors } from '../../components/Rundown/ImportErrors';
+import { ImportExamples } from '../../components/Rundown/ImportExamples';
+import { OfflineBanner } from '../../components/Rundown/OfflineBanner';
+import { SegmentSummary } from '../../components/Rundown/SegmentSummary';
+import { appendSegments } from '../../domain/changes/rundownChanges';
+import { formatCount, formatSummary } from '../../domain/rundown/labels';
+import {
+  findSkippedRows,
+  MAX_TEXT_LENGTH,
+  parseRundown,
+} from '../../domain/rundown/parseRundown';
+import { useChangeSession } from '../../hooks/useChangeSession';
+import { useAppSelector } from '../../hooks/useRedux';
+import { useServices } from '../../hooks/useServices';
+import { useSessionState } from '../../hooks/useSessionState';
+import { useStyles } from '../../hooks/useStyles';
+import type { ScreenProps } from '../../navigation/types';
+import { selectIsOnline } from '../../redux/session/selectors';
+import { DiscardDialog } from '../Style/DiscardDialog';
+import { createStyles } from './RundownImportScreen.styles';
+
+export const RundownImportScreen = ({
+  navigation,
+}: ScreenProps<'RundownImport'>) => {
+  const styles = useStyles(createStyles);
+  const { sharing } = useServices();
+  const isOnline = useAppSelector(selectIsOnline);
+  const hasRundown = useSessionState(
+    state => state.rundown.segments.length > 0,
+  );
+  const changeSession = useChangeSession();
+  const [text, setText] = useState('');
+  const [step, setStep] = useState<'editing' | 'confirming' | 'applied'>(
+    'editing',
+  );
+
+  const previewText = useDeferredValue(text);
+  const { segments, errors, skippedRows } = useMemo(
+    () => ({
+      ...parseRundown(previewText),
+      skippedRows: findSkippedRows(previewText),
+    }),
+    [previewText],
+  );
+  const isBlank = previewText.trim() === '';
+  const segmentCountText = formatCount(segments.length, 'segment');
+
+  // Leaves after a render, in which DiscardDialog stops guarding the text.
+  useEffect(() => {
+    if (step === 'applied') navigation.goBack();
+  }, [step, navigation]);
+
+  const pasteClipboard = async () => {
+    const clipboardText = await sharing.readClipboardText().catch(() => '');
+    if (clipboardText.trim() === '') {
+      showToast({ tone: 'info', message: 'Copy a table or a list first.' });
+    } else if (clipboardText.length > MAX_TEXT_LENGTH) {
+      // A text field would take seconds to lay that much text out.
+      showToast({
+        tone: 'error',
+        message: 'That is too much text. Copy only the rundown.',
+      });
+    } else {
+      setText(clipboardText);
+    }
+  };
+
+  const submitSegments = () => {
+    if (hasRundown || errors.length > 0) setStep('confirming');
+    else if (changeSession(appendSegments(segments))) setStep('applied');
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <Card>
+        <TextField
+          label="Rundown text"
+          hideLabel
+          multiline
+          placeholder="Paste or type one segment a line"
+          value={text}
+          onChangeText={setText}
+          autoCorrect={false}
+          inputStyle={styles.input}
+        />
+        <Button
+          label="Paste from clipboard"
+          icon={ClipboardPaste}
+          variant="secondary"
+          size="compact"
+          onPress={() => void pasteClipboard()}
+        />
+      </Card>
+      {!isBlank && segments.length + errors.length === 0 && (
+        <Banner
+          title="No segments found"
+          message="Put each one on its own line."
+        />
+      )}
+      {segments.length + errors.length === 0 && <ImportExamples />}
+      <ImportErrors errors={errors} />
+      {segments.length > 0 && (
+        <View style={styles.previewHeading}>
+          <AppText variant="section" role="heading">
+            {formatSummary(segments)}
+          </AppText>
+          {skippedRows.length > 0 && (
+            <AppText variant="caption" tone="textSecondary">
+              Read as a heading or total:{' '}
+              {skippedRows.map(row => `row ${row.number}`).join(', ')}
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Paste a rundown"
+      subtitle="You see it before anything changes"
+      onBack={navigation.goBack}
+      scroll={false}
+      footer={
+        <>
+          <OfflineBanner />
+          <Button
+            label={
+              segments.length > 0 ? `Use ${segmentCountText}` : 'Use segments'
+            }
+            disabled={!isOnline || segments.length === 0}
+            onPress={submitSegments}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={segments}
+        ListHeaderComponent={header}
+        renderItem={({ item, index }) => (
+          <Card accessible style={styles.segment}>
+            <SegmentSummary {...item} index={index} />
+          </Card>
+        )}
+        windowSize={5}
+        // On Android, clipping the header would blur the text field.
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
+      />
+      {step === 'confirming' && (
+        <ApplySegmentsDialog
+          title={`Use ${segmentCountText}?`}
+          segments={segments}
+          warning={
+            errors.length > 0
+              ? `${formatCount(errors.length, 'unreadable row')} will be left out.`
+              : undefined
+          }
+          onApplied={() => setStep('applied')}
+          onCancel={() => setStep('editing')}
+        />
+      )}
+      <DiscardDialog hasChanges={text.trim() !== '' && step !== 'applied'} />
+    </Screen>
+  );
+};

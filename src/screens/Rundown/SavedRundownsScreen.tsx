@@ -1,0 +1,39 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { EmptyState, Screen } from '../../components/Common';
+import { OfflineBanner } from '../../components/Rundown/OfflineBanner';
+import { SavedRundownRow } from '../../components/Rundown/SavedRundownRow';
+import { SaveRundownCard } from '../../components/Rundown/SaveRundownCard';
+import { useAppSelector } from '../../hooks/useRedux';
+import type { ScreenProps } from '../../navigation/types';
+
+export const SavedRundownsScreen = ({
+  navigation,
+}: ScreenProps<'SavedRundowns'>) => {
+  const savedRundowns = useAppSelector(root => root.savedRundowns);
+
+  return (
+    <Screen
+      title="Saved rundowns"
+      subtitle="On this phone, for any session"
+      onBack={navigation.goBack}
+    >
+      <SaveRundownCard />
+      {savedRundowns.map(rundown => (
+        <SavedRundownRow
+          key={rundown.id}
+          rundown={rundown}
+          onApplied={navigation.goBack}
+        />
+      ))}
+      {savedRundowns.length === 0 && (
+        <EmptyState
+          icon={Bookmark}
+          tone="neutral"
+          title="Nothing saved yet"
+          message="Save a session’s rundown here, and use it again for the next show."
+        />
+      )}
+      <OfflineBanner />
+    </Screen>
+  );
+};
