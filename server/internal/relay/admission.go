@@ -21,7 +21,9 @@ func (rm *room) addClient(c *client, sessionID string, joinFrame []byte) {
 	rm.mutex.Lock()
 	defer rm.mutex.Unlock()
 
+	join := delivery{RecipientRole: api.RoleController, IsRequest: true, Frame: joinFrame}
 	if sessionID != "" {
+		join.SenderID = c.deviceID
 		rm.admitLocked(c, sessionID)
 	} else if rm.hasPendingSlotLocked(c.deviceID) {
 		c.socket.SetTimeout(rm.relay.timeouts.joinResponse, socket.ResponseTimeout)
@@ -34,12 +36,7 @@ func (rm *room) addClient(c *client, sessionID string, joinFrame []byte) {
 
 	c.responseDeadline = time.Now().Add(rm.relay.timeouts.joinResponse)
 	rm.clients = append(rm.clients, c)
-	rm.dispatchLocked(event{SessionID: sessionID, Delivery: &delivery{
-		SenderSocketID: c.socketID,
-		RecipientRole:  api.RoleController,
-		IsRequest:      true,
-		Frame:          joinFrame,
-	}})
+	rm.dispatchLocked(event{SessionID: sessionID, Delivery: &join})
 }
 
 func (rm *room) hasPendingSlotLocked(deviceID string) bool {

@@ -24,11 +24,12 @@ type event struct {
 
 // delivery sends a frame to the admitted sockets that match every filter.
 type delivery struct {
-	SenderSocketID string   `json:"senderSocketId"` // is skipped
-	RecipientID    string   `json:"recipientId,omitempty"`
-	RecipientRole  api.Role `json:"recipientRole,omitempty"`
-	IsRequest      bool     `json:"isRequest,omitempty"`
-	Frame          []byte   `json:"-"`
+	// SenderID is skipped, also on a socket that the device has opened since.
+	SenderID      string   `json:"senderId,omitempty"`
+	RecipientID   string   `json:"recipientId,omitempty"`
+	RecipientRole api.Role `json:"recipientRole,omitempty"`
+	IsRequest     bool     `json:"isRequest,omitempty"`
+	Frame         []byte   `json:"-"`
 }
 
 // joinResponse is a controller's decision. An empty Denial accepts the join.

@@ -50,7 +50,9 @@ func (m member) forwardMessage(message any) {
 	case api.JoinDeniedMessage:
 		m.dispatch(event{JoinResponse: &joinResponse{SocketID: message.SocketID, Denial: message.Reason}})
 	case api.DisconnectDeviceMessage:
-		m.dispatch(event{Disconnection: &disconnection{DeviceID: message.RecipientID}})
+		if message.RecipientID != m.deviceID {
+			m.dispatch(event{Disconnection: &disconnection{DeviceID: message.RecipientID}})
+		}
 	case api.LeaveMessage:
 		m.room.closeWithLeave(m.client, socket.Left)
 	default:
@@ -104,7 +106,7 @@ func (m member) sendAck(sequenceNumber int64) {
 }
 
 func (m member) deliver(d delivery) {
-	d.SenderSocketID = m.socketID
+	d.SenderID = m.deviceID
 	m.dispatch(event{Delivery: &d})
 }
 

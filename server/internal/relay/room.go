@@ -88,7 +88,7 @@ func (rm *room) applyLocked(e event) {
 
 func (rm *room) deliverLocked(sessionID string, d *delivery) {
 	for c := range rm.listOpenLocked() {
-		isRecipient := c.sessionID != "" && c.socketID != d.SenderSocketID &&
+		isRecipient := c.sessionID != "" && c.deviceID != d.SenderID &&
 			(sessionID == "" || sessionID == c.sessionID) &&
 			(d.RecipientID == "" || d.RecipientID == c.deviceID) &&
 			(d.RecipientRole == "" || d.RecipientRole == c.role)
@@ -112,5 +112,5 @@ func (rm *room) closeWithLeave(c *client, reason socket.CloseReason) {
 func (rm *room) closeWithLeaveLocked(c *client, reason socket.CloseReason) {
 	c.socket.Close(reason)
 	leave := api.LeaveMessage{Type: api.LeaveMessageTypeLeave, SenderID: &c.deviceID, Role: &c.role}
-	rm.dispatchLocked(event{SessionID: c.sessionID, Delivery: &delivery{Frame: frame.Encode(leave)}})
+	rm.dispatchLocked(event{SessionID: c.sessionID, Delivery: &delivery{SenderID: c.deviceID, Frame: frame.Encode(leave)}})
 }

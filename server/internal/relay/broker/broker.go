@@ -62,7 +62,8 @@ func New(options Options) *Broker {
 		hasMessages: make(chan struct{}, 1),
 		changes:     map[string]bool{},
 	}
-	b.goroutines.Go(b.receiveMessages)
+	b.goroutines.Go(func() { b.receiveMessages(ctx) })
+	b.goroutines.Go(func() { b.sendPings(ctx) })
 	b.goroutines.Go(func() { runOnSignal(ctx, b.hasChanges, b.applyChanges) })
 	b.goroutines.Go(func() { runOnSignal(ctx, b.hasMessages, b.publishQueue) })
 	return b
@@ -93,10 +94,10 @@ func sendSignal(signals chan<- struct{}) {
 	}
 }
 
-// waitToRetry returns false if ctx is done first.
-func waitToRetry(ctx context.Context) bool {
+// waitFor returns false if ctx is done before duration has passed.
+func waitFor(ctx context.Context, duration time.Duration) bool {
 	select {
-	case <-time.After(retryInterval):
+	case <-time.After(duration):
 		return true
 	case <-ctx.Done():
 		return false

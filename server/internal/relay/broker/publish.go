@@ -50,7 +50,7 @@ func (b *Broker) publishQueue(ctx context.Context) {
 			b.removeMessages(len(batch))
 			continue
 		}
-		if !waitToRetry(ctx) {
+		if !waitFor(ctx, retryInterval) {
 			return
 		}
 		if !hasFailed {

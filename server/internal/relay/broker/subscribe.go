@@ -1,11 +1,6 @@
 package broker
 
-import (
-	"context"
-	"strings"
-
-	"github.com/redis/go-redis/v9"
-)
+import "context"
 
 // Subscribe starts receiving the messages of room. OnSubscribed confirms it.
 func (b *Broker) Subscribe(room string) {
@@ -49,20 +44,5 @@ func (b *Broker) applyChanges(ctx context.Context) {
 	// its channels, so the new connection lacks them until a second call.
 	if len(added) > 0 && b.pubSub.Subscribe(ctx, added...) != nil {
 		_ = b.pubSub.Subscribe(ctx, added...)
-	}
-}
-
-func (b *Broker) receiveMessages() {
-	for received := range b.pubSub.ChannelWithSubscriptions() {
-		switch received := received.(type) {
-		case *redis.Subscription:
-			if received.Kind == "subscribe" {
-				b.options.OnSubscribed(strings.TrimPrefix(received.Channel, channelPrefix))
-			}
-		case *redis.Message:
-			if nodeID, data, _ := strings.Cut(received.Payload, " "); nodeID != b.nodeID {
-				b.options.OnMessage(strings.TrimPrefix(received.Channel, channelPrefix), []byte(data))
-			}
-		}
 	}
 }

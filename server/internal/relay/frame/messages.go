@@ -3,6 +3,7 @@ package frame
 import (
 	"encoding/json"
 	"regexp"
+	"slices"
 
 	"wingcue/server/api"
 )
@@ -55,6 +56,8 @@ func parseJoin(o *object) any {
 
 	if o.hasField("sessionToken") {
 		join.SessionToken = new(o.decodeString("sessionToken"))
+		o.require(!slices.ContainsFunc([]string{"deviceToken", "pinHash", "displayKey"}, o.hasField),
+			"sessionToken", "excludes other credentials")
 		return join
 	}
 	join.DeviceToken = new(o.decodeString("deviceToken"))
