@@ -12,7 +12,7 @@ const HEADLINE_HEIGHT_SHARE = 0.62;
 
 export type CaptionsRegion = { rect: Rect; textAlign: 'left' | 'center' };
 
-const isPaused = ({ timer }: StageContent) => timer?.status === 'paused';
+export const isPaused = ({ timer }: StageContent) => timer?.status === 'paused';
 
 export const hasCaptions = (content: StageContent) =>
   isPaused(content) || content.title !== null || content.nextTitle !== null;

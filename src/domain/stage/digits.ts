@@ -1,5 +1,5 @@
 import type { Page, StageStyle } from '../session/types';
-import { alignRect, scaleFontSize } from './geometry';
+import { ALIGNMENT_FRACTIONS, alignRect, scaleFontSize } from './geometry';
 import type { StagePalette } from './palette';
 import type { Alignment, DigitsElement, LayoutContext, Rect } from './scene';
 
@@ -135,11 +135,12 @@ const createPageRuns = (
   }
   const totalWidth = measureDigits(total.text, context) * size;
   const width = Math.max(currentWidth, totalWidth);
+  const fraction = ALIGNMENT_FRACTIONS[region.horizontal];
   return [
-    { ...current, left: width - currentWidth },
+    { ...current, left: (width - currentWidth) * fraction },
     {
       ...total,
-      left: width - totalWidth,
+      left: (width - totalWidth) * fraction,
       baseline: GLYPH_TOP + STACKED_TOTAL_GAP + GLYPH_TOP * size,
     },
   ];

@@ -1,6 +1,6 @@
 import type { Alignment, BoxElement, Rect, Size } from './scene';
 
-const ALIGNMENT_FRACTIONS = { start: 0, center: 0.5, end: 1 };
+export const ALIGNMENT_FRACTIONS = { start: 0, center: 0.5, end: 1 };
 
 export const insetRect = (rect: Rect, x: number, y: number): Rect => ({
   left: rect.left + x,

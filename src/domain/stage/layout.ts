@@ -8,9 +8,10 @@ import {
   insetRect,
   splitBottom,
 } from './geometry';
+import { getLandscapeRegions } from './landscapeRegions';
 import { layoutMessage } from './message';
 import { BLANK_COLORS } from './palette';
-import { getLandscapeRegions, getPortraitRegions } from './regions';
+import { getPortraitRegions } from './portraitRegions';
 import type {
   Insets,
   LayoutContext,
