@@ -27,14 +27,18 @@ export const resetTimer = (timer: Timer): Timer => ({
   remainingAtPauseMs: timer.durationMs,
 });
 
-/** A timer that was left running past 9:59:59 of counting up reads as idle. */
-export const resolveTimer = (timer: Timer, now: number): Timer => {
+/** The time until a running timer has counted up past 9:59:59. */
+export const getMsUntilExpiry = (timer: Timer, now: number) => {
   const countedUpMs =
     timer.mode === 'countUp'
       ? getElapsedMs(timer, now)
       : -getUnclampedRemainingMs(timer, now);
-  return countedUpMs >= MAX_DURATION_MS + SECOND_MS ? resetTimer(timer) : timer;
+  return MAX_DURATION_MS + SECOND_MS - countedUpMs;
 };
+
+/** A timer that was left running until it expired reads as idle. */
+export const resolveTimer = (timer: Timer, now: number): Timer =>
+  getMsUntilExpiry(timer, now) <= 0 ? resetTimer(timer) : timer;
 
 export const startTimer = (timer: Timer, now: number): Timer =>
   timer.status === 'running' || timer.mode === 'clock'

@@ -1,7 +1,14 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { parseNote } from '../../domain/input/text';
 import { defineStoredList } from '../persistence/documents';
-export const savedNotesSchema = defineStoredList(v.string());
+
+export const savedNotesSchema = defineStoredList(
+  v.pipe(
+    v.string(),
+    v.check(text => parseNote(text).ok),
+  ),
+);
 
 const initialState: v.InferOutput<typeof savedNotesSchema> = [
   'Wrap up',
@@ -11,5 +18,18 @@ const initialState: v.InferOutput<typeof savedNotesSchema> = [
 export const savedNotesSlice = createSlice({
   name: 'savedNotes',
   initialState,
-  reducers: {},
+  reducers: {
+    /** `index` defaults to the end. The caller validates with `parseNewSavedNote`. */
+    saveNote: (
+      notes,
+      { payload }: PayloadAction<{ text: string; index?: number }>,
+    ) => {
+      if (notes.includes(payload.text)) return;
+      notes.splice(payload.index ?? notes.length, 0, payload.text);
+    },
+    deleteSavedNote: (notes, { payload }: PayloadAction<string>) =>
+      notes.filter(text => text !== payload),
+  },
 });
+
+export const { saveNote, deleteSavedNote } = savedNotesSlice.actions;

@@ -1,0 +1,105 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Wifi from 'lucide-react-native/icons/wifi';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
+import { DENIAL_MESSAGES } from '../../domain/session/labels';
+import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
+import { leaveSession } from '../../redux/session/connection';
+import {
+  selectConnectionStatus,
+  selectMembership,
+} from '../../redux/session/selectors';
+import { joinSession } from '../../redux/session/sessionThunks';
+import { Banner } from '../Common';
+import { NewCodeDialog } from './NewCodeDialog';
+
+const WaitingForHostBanner = () => {
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  return (
+    <>
+      <Banner
+        icon={Hourglass}
+        title="No controller can let you in"
+        message="Wait for one, or carry on with a new code."
+        action={{ label: 'New code', onPress: () => setIsDialogVisible(true) }}
+      />
+      <NewCodeDialog
+        visible={isDialogVisible}
+        onClose={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+};
+
+/** Says why the controls are disabled, and what to do about it. */
+export const ConnectionBanner = () => {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectConnectionStatus);
+  const membership = useAppSelector(selectMembership);
+  const hasUndeliveredChange = useAppSelector(
+    root => root.session.hasUndeliveredChange,
+  );
+  if (membership === null) return null;
+
+  const rejoinSession = () => void dispatch(joinSession(membership));
+
+  switch (status.phase) {
+    case 'online':
+      return (
+        hasUndeliveredChange && (
+          <Banner
+            icon={Hourglass}
+            title="Not delivered yet"
+            message="Your last change may not be on stage."
+          />
+        )
+      );
+    case 'connecting':
+    case 'syncing':
+      return <Banner tone="neutral" icon={Wifi} title="Connecting…" />;
+    case 'reconnecting':
+      return (
+        <Banner
+          icon={WifiOff}
+          title="Offline. Reconnecting…"
+          message={
+            hasUndeliveredChange
+              ? 'Not delivered yet: your last change.'
+              : 'The stage keeps running. Check your connection.'
+          }
+        />
+      );
+    case 'waitingForHost':
+      return <WaitingForHostBanner />;
+    case 'denied':
+      return (
+        <Banner
+          {...DENIAL_MESSAGES[status.reason]}
+          tone="error"
+          icon={CircleAlert}
+          action={{ label: 'Try again', onPress: rejoinSession }}
+        />
+      );
+    case 'replaced':
+      return (
+        <Banner
+          tone="error"
+          icon={CircleAlert}
+          title="Open somewhere else"
+          message="This device joined again. Rejoin to control from here."
+          action={{ label: 'Rejoin', onPress: rejoinSession }}
+        />
+      );
+    case 'removed':
+      return (
+        <Banner
+          tone="error"
+          icon={CircleAlert}
+          title="You were disconnected"
+          message="Ask the host before you join again."
+          action={{ label: 'Leave', onPress: () => dispatch(leaveSession()) }}
+        />
+      );
+  }
+};

@@ -1,0 +1,39 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { describeApiError } from '../../api/describeApiError';
+import { useAppDispatch } from '../../hooks/useRedux';
+import { replaceSessionCode } from '../../redux/session/sessionThunks';
+import { ConfirmDialog, showToast } from '../Common';
+
+type NewCodeDialogProps = { visible: boolean; onClose(): void };
+
+export const NewCodeDialog = ({ visible, onClose }: NewCodeDialogProps) => {
+  const dispatch = useAppDispatch();
+  const [isPending, setIsPending] = useState(false);
+
+  const replaceCode = async () => {
+    setIsPending(true);
+    try {
+      await dispatch(replaceSessionCode());
+      showToast({ tone: 'success', message: 'Share the new code and PIN.' });
+      onClose();
+    } catch (error) {
+      showToast({ tone: 'error', message: describeApiError(error) });
+    } finally {
+      setIsPending(false);
+    }
+  };
+
+  return (
+    <ConfirmDialog
+      visible={visible}
+      icon={KeyRound}
+      title="Get a new code?"
+      message="The timer, style and rundown stay. Old links stop working, and every other device has to join again."
+      confirmLabel="Get new code"
+      confirmDisabled={isPending}
+      onConfirm={replaceCode}
+      onCancel={onClose}
+    />
+  );
+};

@@ -1,0 +1,70 @@
+import { Text, useWindowDimensions, View } from 'react-native';
+import { Screen } from '../../components/Common';
+import { ConnectionBanner } from '../../components/Controller/ConnectionBanner';
+import { ControllerActionBar } from '../../components/Controller/ControllerActionBar';
+import { FreshStartBanner } from '../../components/Controller/FreshStartBanner';
+import { LeaveButton } from '../../components/Controller/LeaveButton';
+import { NotesCard } from '../../components/Controller/Notes/NotesCard';
+import { PageCard } from '../../components/Controller/Page/PageCard';
+import { StageCard } from '../../components/Controller/StageCard';
+import { TimerCard } from '../../components/Controller/Timer/TimerCard';
+import { getSessionTitle } from '../../domain/session/labels';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useAppSelector } from '../../hooks/useRedux';
+import { useSessionState } from '../../hooks/useSessionState';
+import { useStyles } from '../../hooks/useStyles';
+import type { ScreenProps } from '../../navigation/types';
+import { createStyles } from './ControllerScreen.styles';
+
+const TWO_COLUMN_MIN_WIDTH = 700;
+
+export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
+  const styles = useStyles(createStyles);
+  const isWide = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const title = useSessionState(state => getSessionTitle(state.session));
+  const code = useSessionState(state => state.session.code);
+  const pin = useAppSelector(root => root.session.membership?.pin);
+  const showTimer = useSessionState(state => state.stageOptions.showTimer);
+  const showPage = useSessionState(state => state.stageOptions.showPage);
+  useKeepAwake();
+
+  const columnStyle = [styles.stack, isWide && styles.column];
+
+  return (
+    <Screen
+      title={title}
+      subtitle={
+        <>
+          <Text style={styles.credential}>{code}</Text>
+          {' · PIN '}
+          <Text style={styles.credential}>{pin}</Text>
+        </>
+      }
+      onBack={() => navigation.popTo('Home')}
+      circle={false}
+      wide={isWide}
+      floatingBar={
+        <>
+          <View style={styles.banners}>
+            <FreshStartBanner />
+            <ConnectionBanner />
+          </View>
+          <ControllerActionBar />
+        </>
+      }
+    >
+      {/* One tree for both layouts, so a rotation keeps the note's draft. */}
+      <View style={[styles.stack, isWide && styles.columns]}>
+        <View style={columnStyle}>
+          {showTimer && <TimerCard isEnlarged={!showPage} />}
+          {showPage && <PageCard isEnlarged={!showTimer} />}
+          <NotesCard />
+        </View>
+        <View style={columnStyle}>
+          <StageCard />
+          <LeaveButton />
+        </View>
+      </View>
+    </Screen>
+  );
+};
