@@ -35,7 +35,7 @@ export type ApiClient = {
   sendSupportRequest(body: SupportRequest): Promise<void>;
 };
 
-export type ApiClientOptions = {
+type ApiClientOptions = {
   runtime: Pick<Runtime, 'fetch' | 'getRandomBytes'>;
   serverUrl: string;
   deviceSecret: string;
@@ -47,13 +47,13 @@ type Reply<Data> = {
   response: Response;
 };
 
-type RequestInit = { signal: AbortSignal; headers?: Record<string, string> };
+type RequestOptions = { signal: AbortSignal; headers?: Record<string, string> };
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const INSTANCE_ID_BYTE_COUNT = 8;
 
 const sendRequest = async <Data>(
-  request: (init: RequestInit) => Promise<Reply<Data>>,
+  request: (init: RequestOptions) => Promise<Reply<Data>>,
   signal?: AbortSignal,
 ): Promise<Data> => {
   const controller = new AbortController();
@@ -111,7 +111,7 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
 
   /** Renews the device token once if the server refuses it. */
   const sendAuthorizedRequest = async <Data>(
-    request: (init: RequestInit) => Promise<Reply<Data>>,
+    request: (init: RequestOptions) => Promise<Reply<Data>>,
   ) => {
     const sendWithToken = async () => {
       const headers = { Authorization: `Bearer ${await getDeviceToken()}` };

@@ -8,7 +8,7 @@ const DISCONNECTED = 4410;
 
 type Device = { isOwner: boolean; isResumingDisplay: boolean };
 
-export type CloseReaction = {
+type CloseReaction = {
   event: StatusEvent;
   shouldDiscardTokens?: boolean;
 };

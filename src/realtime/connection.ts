@@ -19,7 +19,7 @@ import { isFinalStatus, type StatusEvent } from './status';
 
 const DENIED_RETRY_MS = 10_000;
 
-export type RoleOptions = {
+type RoleOptions = {
   role: Role;
   /** For a join with no session token. Null if the device has none. */
   getJoinSecret(): JoinSecret | null;

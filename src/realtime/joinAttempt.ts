@@ -10,7 +10,7 @@ const DENIED_CLOSE_CODE = 4403;
 
 export type JoinSecret = { pinHash: string } | { displayKey: string };
 
-export type Credential = { sessionToken: string } | JoinSecret;
+type Credential = { sessionToken: string } | JoinSecret;
 
 /** `code` is null if the client gave the socket up, or never opened one. */
 export type AttemptEnd = { code: number | null; denialReason?: DenialReason };

@@ -9,8 +9,6 @@ const OFFLINE_AFTER_MS = 45_000;
 type Identity = Pick<Peer, 'deviceId' | 'name' | 'role'>;
 type Entry = { peer: Peer; timer: Timer };
 
-export type Roster = ReturnType<typeof createRoster>;
-
 const createPeer = (identity: Identity): Peer => ({
   ...identity,
   status: 'online',

@@ -12,7 +12,7 @@ type ClockOptions = {
   onOffsetChange(offsetMs: number): void;
 };
 
-export type SessionClock = {
+type SessionClock = {
   /** Stands still, and does not go back, after a correction under 1 s. */
   getTime(): number | null;
   /** Null until a pong has confirmed the offset since the last step. */

@@ -1,4 +1,6 @@
+import { setAutoHide, showNote } from '../../src/domain/changes/noteChanges';
 import { startTimer } from '../../src/domain/changes/timerChanges';
+import { getAutoHideCountdown } from '../../src/domain/session/notes';
 import { MINUTE_MS } from '../../src/domain/time';
 import {
   advanceTime,
@@ -30,6 +32,20 @@ test('a wrong clock is corrected over a slow link', async () => {
   await advanceTime(15_000);
 
   expect(Math.abs(getClockError(display))).toBeLessThanOrEqual(2);
+});
+
+test('a display that joins 4 s into a 10 s note has 6 s left', async () => {
+  const { host, code, createDevice } = await startSimulation();
+  host.controller.applyChange(setAutoHide(10));
+  host.controller.applyChange(showNote('Wrap up'));
+  await advanceTime(4000);
+  const display = createDevice();
+  display.clockErrorMs = 14 * MINUTE_MS;
+  display.startDisplay(code);
+  await advanceTime();
+
+  const now = display.client.getSessionTime();
+  expect(getAutoHideCountdown(display.state.notes, now)).toBe(6);
 });
 
 test('the owner takes 5 samples of 3 pings from the relay', async () => {

@@ -12,13 +12,13 @@ export type SlotUsage =
   | ({ plan: 'free' } & Record<Role, SlotCount>)
   | { plan: 'pro'; devices: SlotCount };
 
-export type JoinRequest = SlotHolder & {
+type JoinRequest = SlotHolder & {
   resumed: boolean;
   pinHash?: string;
   displayKey?: string;
 };
 
-export type AdmissionContext = {
+type AdmissionContext = {
   session: SessionInfo;
   expectedPinHash: string;
   isPinLockedOut: boolean;

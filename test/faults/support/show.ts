@@ -12,7 +12,7 @@ export const FAULT_TEST_TIMEOUT_MS = 120_000;
 export const MAX_CLOCK_ERROR_MS = 1000;
 const STAGE_SAMPLE_INTERVAL_MS = 50;
 
-export type ProxiedDevice = ClientDevice & { proxy: FaultProxy };
+type ProxiedDevice = ClientDevice & { proxy: FaultProxy };
 
 export const waitForPhase = (device: ClientDevice, phase: string) =>
   waitForAssertion(() => expect(device.status.phase).toBe(phase));

@@ -6,14 +6,14 @@ import { createInMemoryRelay } from '../../relay/inMemoryRelay';
 import type { Link } from '../../relay/link';
 import { ClientDevice } from '../../support/clientDevice';
 
-export type SimulatedDevice = ClientDevice & { link: Link };
+type SimulatedDevice = ClientDevice & { link: Link };
 
 type DeviceOptions = Partial<
   Omit<ConstructorParameters<typeof ClientDevice>[0], 'serverUrl' | 'network'>
 >;
 
 /** Long enough for a join and its clock samples on a link with no delay. */
-export const SETTLE_MS = 200;
+const SETTLE_MS = 200;
 
 export const advanceTime = (durationMs = SETTLE_MS) =>
   jest.advanceTimersByTimeAsync(durationMs);
