@@ -4,7 +4,6 @@ package legal
 import (
 	"bytes"
 	"embed"
-	"encoding/json"
 	"html/template"
 	"net/http"
 
@@ -18,14 +17,8 @@ import (
 
 const contentSecurityPolicy = "default-src 'none'; style-src 'self'; font-src 'self'; base-uri 'none'; form-action 'none'"
 
-var (
-	//go:embed templates static
-	files embed.FS
-
-	// licencesJSON is written by scripts/generateLicences.ts.
-	//go:embed licences.json
-	licencesJSON []byte
-)
+//go:embed templates static
+var files embed.FS
 
 // Options holds the facts about this server that the pages state.
 type Options struct {
@@ -39,14 +32,6 @@ type policyData struct {
 	LogoRetentionDays    int
 	LogoQuotaHours       int
 	SupportRetentionDays int
-}
-
-type licenceSection struct {
-	Title    string
-	Licences []struct {
-		Names []string
-		Text  string
-	}
 }
 
 // RegisterRoutes adds the pages under /legal to router.
@@ -87,10 +72,4 @@ func newPageHandler(name string, getData func() (any, error)) echo.HandlerFunc {
 		header.Set(echo.HeaderCacheControl, "no-cache")
 		return c.HTMLBlob(http.StatusOK, page.Bytes())
 	}
-}
-
-func decodeLicences() (any, error) {
-	var sections []licenceSection
-	err := json.Unmarshal(licencesJSON, &sections)
-	return sections, err
 }

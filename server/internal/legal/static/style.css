@@ -155,10 +155,16 @@ details[open] summary::after {
   transform: rotate(225deg);
 }
 
-pre {
-  margin: 0 0 16px;
+details p,
+summary small {
   color: var(--text-secondary);
-  font: inherit;
   font-size: 0.8125rem;
-  white-space: pre-line;
+}
+
+summary small {
+  white-space: nowrap;
+}
+
+details p:last-child {
+  margin-bottom: 16px;
 }

@@ -10,8 +10,10 @@
   <h2>{{.Title}}</h2>
   {{range .Licences}}
   <details>
-    <summary><span>{{range $index, $name := .Names}}{{if $index}}, {{end}}{{$name}}{{end}}</span></summary>
-    <pre>{{.Text}}</pre>
+    {{$otherNames := slice .Names 1}}
+    <summary><span>{{index .Names 0}}{{with $otherNames}} <small>and {{len .}} more</small>{{end}}</span></summary>
+    {{if $otherNames}}<p>Also covers {{range $index, $name := $otherNames}}{{if $index}}, {{end}}{{$name}}{{end}}.</p>{{end}}
+    {{range .SplitParagraphs}}<p>{{.}}</p>{{end}}
   </details>
   {{end}}
 </section>
