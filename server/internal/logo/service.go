@@ -20,7 +20,7 @@ const (
 	idByteCount = 16
 	// maxConcurrentDecodes bounds memory: a 16-bit PNG of the maximum size
 	// decodes to 128 MiB.
-	maxConcurrentDecodes = 2
+	maxConcurrentDecodes = 1
 	rollbackTimeout      = 5 * time.Second
 )
 
