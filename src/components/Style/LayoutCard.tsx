@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { MAX_SCALE, MIN_SCALE } from '../../domain/limits';
 import type { StageStyle } from '../../domain/session/types';
 import { Card, Field, SegmentedTabs, Stepper } from '../Common';
+import { LayoutSample } from './LayoutSample';
+import { TileGroup } from './TileGroup';
 
 const SCALE_STEP = 10;
 
@@ -23,12 +25,14 @@ type LayoutCardProps = {
 
 export const LayoutCard = ({ style, onChange }: LayoutCardProps) => (
   <Card overline="Layout and text" style={styles.card}>
-    <SegmentedTabs
-      role="radio"
+    <TileGroup
       label="Layout"
-      options={LAYOUT_OPTIONS}
-      value={style.layout}
-      onChange={layout => onChange({ layout })}
+      tiles={LAYOUT_OPTIONS.map(({ value, label }) => ({
+        label,
+        thumbnail: <LayoutSample layout={value} />,
+        selected: value === style.layout,
+        onPress: () => onChange({ layout: value }),
+      }))}
     />
     <SegmentedTabs
       role="radio"

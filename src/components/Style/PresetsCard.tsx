@@ -3,8 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { generateUuid } from '../../domain/session/identity';
 import type { StageStyle } from '../../domain/session/types';
+import { haveSameColors } from '../../domain/style/colors';
 import { isSameStyle } from '../../domain/style/draft';
 import {
+  BUILT_IN_PRESETS,
   MAX_PRESET_COUNT,
   MAX_PRESET_LABEL_LENGTH,
   parsePresetLabel,
@@ -18,10 +20,11 @@ import {
   renamePreset,
 } from '../../redux/slices/presetsSlice';
 import { AppText, Button, Card, ConfirmDialog, Divider } from '../Common';
-import { BuiltInPresets } from './BuiltInPresets';
+import { ColorSample } from './ColorSample';
 import { ProChip } from './ProChip';
 import { SavedPresetRow } from './SavedPresetRow';
 import { TextPrompt } from './TextPrompt';
+import { TileGroup } from './TileGroup';
 
 type OpenDialog =
   { type: 'add' } | { type: 'rename' | 'delete'; preset: StylePreset };
@@ -59,7 +62,15 @@ export const PresetsCard = ({
 
   return (
     <Card overline="Presets" headerRight={!hasPro && <ProChip />}>
-      <BuiltInPresets colors={style} onChange={onChange} />
+      <TileGroup
+        label="Built-in presets"
+        tiles={BUILT_IN_PRESETS.map(({ label, colors }) => ({
+          label,
+          thumbnail: <ColorSample colors={colors} />,
+          selected: haveSameColors(colors, style),
+          onPress: () => onChange(colors),
+        }))}
+      />
       {presets.length > 0 && <Divider />}
       {presets.map(preset => (
         <SavedPresetRow

@@ -1,3 +1,4 @@
+import Eye from 'lucide-react-native/icons/eye';
 import { StyleSheet, View } from 'react-native';
 import type { StyleDraft } from '../../domain/style/draft';
 import {
@@ -9,7 +10,7 @@ import { SegmentedTabs } from '../Common';
 import { StagePreview } from '../Stage/StagePreview';
 
 const MODE_OPTIONS = [
-  { value: 'live', label: 'Now' },
+  { value: 'live', label: 'Now', icon: Eye },
   { value: 'warning', label: 'Warning' },
   { value: 'overrun', label: 'Overrun' },
 ] as const;

@@ -22,7 +22,7 @@ export const DiscardDialog = ({ hasChanges }: DiscardDialogProps) => {
         visible
         destructive
         title="Discard your changes?"
-        message="They aren’t on the stage until you save them."
+        message="They haven’t been saved, so the stage keeps its current style."
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={() => {

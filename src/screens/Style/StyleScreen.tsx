@@ -1,6 +1,8 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Screen } from '../../components/Common';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner, Screen } from '../../components/Common';
 import { ColorsCard } from '../../components/Style/ColorsCard';
 import { LayoutCard } from '../../components/Style/LayoutCard';
 import { PresetsCard } from '../../components/Style/PresetsCard';
@@ -9,13 +11,16 @@ import { WarningCard } from '../../components/Style/WarningCard';
 import { hasPro as sessionHasPro } from '../../domain/session/admission';
 import type { ColorKey } from '../../domain/style/colors';
 import type { PreviewMode } from '../../domain/style/preview';
+import { useAppSelector } from '../../hooks/useRedux';
 import { useServices } from '../../hooks/useServices';
 import { useSessionClock } from '../../hooks/useSessionClock';
 import { useSessionState } from '../../hooks/useSessionState';
 import { useStyles } from '../../hooks/useStyles';
+import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/types';
+import { selectIsOnline } from '../../redux/session/selectors';
 import { DiscardDialog } from './DiscardDialog';
-import { SaveBar } from './SaveBar';
+import { SaveButton } from './SaveButton';
 import { createStyles } from './StyleScreen.styles';
 import { useStyleDraft } from './useStyleDraft';
 
@@ -28,10 +33,13 @@ const PREVIEW_MODES: Record<ColorKey, PreviewMode> = {
 
 export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
   const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { runtime } = useServices();
   const getSessionTime = useSessionClock();
   const session = useSessionState(state => state.session);
+  const isOnline = useAppSelector(selectIsOnline);
   const { saved, draft, hasChanges, editDraft, saveDraft } = useStyleDraft();
   const [previewMode, setPreviewMode] = useState<PreviewMode>('live');
   const hasPro = sessionHasPro(
@@ -47,14 +55,25 @@ export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
       title="Style"
       subtitle={hasChanges ? 'Not saved yet' : 'How the stage looks'}
       onBack={navigation.goBack}
+      circle={false}
       scroll={false}
       wide={isLandscape}
       contentStyle={isLandscape ? styles.columns : styles.rows}
       footer={
-        <SaveBar
+        !isOnline && (
+          <Banner
+            icon={WifiOff}
+            title="Offline"
+            message="Your changes stay here. Save when you’re reconnected."
+          />
+        )
+      }
+      headerRight={
+        <SaveButton
           saved={saved}
           draft={draft}
           hasPro={hasPro}
+          isOnline={isOnline}
           onSave={saveDraft}
           onUpgrade={openUpgrade}
         />
@@ -67,7 +86,13 @@ export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
           onChangeMode={setPreviewMode}
         />
       </View>
-      <ScrollView style={styles.list} contentContainerStyle={styles.cards}>
+      <ScrollView
+        style={styles.list}
+        contentContainerStyle={[
+          styles.cards,
+          { paddingBottom: insets.bottom + spacing.gutter },
+        ]}
+      >
         <LayoutCard style={style} onChange={editDraft} />
         <PresetsCard
           style={style}

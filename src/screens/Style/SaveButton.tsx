@@ -1,8 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
-import { Banner, Button, ConfirmDialog } from '../../components/Common';
+import {
+  Button,
+  ConfirmDialog,
+  LIMITED_FONT_SCALE,
+} from '../../components/Common';
 import {
   getContrastWarning,
   haveSameColors,
@@ -13,25 +16,24 @@ import {
   needsPro,
   type StyleDraft,
 } from '../../domain/style/draft';
-import { useAppSelector } from '../../hooks/useRedux';
-import { selectIsOnline } from '../../redux/session/selectors';
 
-type SaveBarProps = {
+type SaveButtonProps = {
   saved: StyleDraft;
   draft: StyleDraft;
   hasPro: boolean;
+  isOnline: boolean;
   onSave(draft: StyleDraft): void;
   onUpgrade(): void;
 };
 
-export const SaveBar = ({
+export const SaveButton = ({
   saved,
   draft,
   hasPro,
+  isOnline,
   onSave,
   onUpgrade,
-}: SaveBarProps) => {
-  const isOnline = useAppSelector(selectIsOnline);
+}: SaveButtonProps) => {
   const [dialog, setDialog] = useState<'pro' | 'contrast' | null>(null);
   const isLocked = !hasPro && needsPro(draft, saved);
   const draftWithSavedColors = { ...draft, ...pickColors(saved) };
@@ -52,11 +54,10 @@ export const SaveBar = ({
 
   return (
     <>
-      {!isOnline && (
-        <Banner icon={WifiOff} title="Offline. Save when you’re reconnected." />
-      )}
       <Button
         label="Save"
+        size="compact"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         icon={isLocked ? Lock : undefined}
         disabled={!isOnline || isSameDraft(draft, saved)}
         onPress={requestSave}
