@@ -1,0 +1,99 @@
+import {
+  atMinute,
+  buildRundownState,
+  getSegmentId,
+  loadByTitle,
+  playChanges,
+} from '../../../test/support/rundownState';
+import { endShow } from '../changes/progressChanges';
+import { adjustTimer, pauseTimer } from '../changes/timerChanges';
+import { formatDelay } from './labels';
+import { getSchedule } from './schedule';
+
+const idle = buildRundownState();
+const started = playChanges(idle, [0, loadByTitle('Welcome')]);
+
+test('before the first Start, the end is the planned length from now', () => {
+  expect(getSchedule(idle, atMinute(3))).toMatchObject({
+    delayMs: null,
+    endAt: atMinute(33),
+  });
+});
+
+test.each([
+  ['a segment within its time', [], 4, 0],
+  ['overtime', [], 7, 2],
+  ['an early Next', [[3, loadByTitle('Talk')]], 10, -2],
+  ['a gap after Load', [[5, loadByTitle('Talk', false)]], 8, 3],
+  ['a pause', [[1, pauseTimer()]], 4, 3],
+  ['an added minute', [[1, adjustTimer(60_000)]], 2, 1],
+  ['a skipped segment', [[5, loadByTitle('Close')]], 6, -20],
+])('measures the delay of %s', (_, steps, minute, delayMinutes) => {
+  expect(
+    getSchedule(playChanges(started, ...steps), atMinute(minute)),
+  ).toMatchObject({
+    delayMs: delayMinutes * 60_000,
+    endAt: atMinute(30 + delayMinutes),
+  });
+});
+
+test('a show that begins at its second segment is on time', () => {
+  const state = playChanges(idle, [0, loadByTitle('Talk')]);
+  expect(getSchedule(state, atMinute(1)).delayMs).toBe(0);
+});
+
+test('starting again from the top ignores the rehearsal', () => {
+  const state = playChanges(
+    started,
+    [1, loadByTitle('Talk')],
+    [90, loadByTitle('Welcome')],
+  );
+  expect(getSchedule(state, atMinute(91)).delayMs).toBe(0);
+});
+
+test('the delay stops changing when the show ends', () => {
+  const state = playChanges(
+    started,
+    [5, loadByTitle('Talk')],
+    [27, loadByTitle('Close')],
+    [32, endShow(getSegmentId(idle, 'Close'))],
+  );
+  expect(getSchedule(state, atMinute(99))).toMatchObject({
+    delayMs: 120_000,
+    endAt: atMinute(32),
+    hasEnded: true,
+  });
+});
+
+test('a segment with no duration moves the end but is no delay', () => {
+  const state = playChanges(
+    buildRundownState('Welcome,5\nSong,\nClose,5'),
+    [0, loadByTitle('Welcome')],
+    [5, loadByTitle('Song')],
+  );
+  expect(getSchedule(state, atMinute(9))).toMatchObject({
+    delayMs: 0,
+    endAt: atMinute(14),
+    isEndOpen: true,
+  });
+});
+
+test('a set list has no schedule', () => {
+  const state = playChanges(buildRundownState('Opener\nEncore'), [
+    0,
+    loadByTitle('Opener'),
+  ]);
+  expect(getSchedule(state, atMinute(9))).toMatchObject({
+    delayMs: null,
+    endAt: null,
+  });
+});
+
+test.each([
+  [59_000, 'on time'],
+  [-59_000, 'on time'],
+  [100_000, '2 min behind'],
+  [-3_900_000, '1 h 5 min ahead'],
+])('formats a delay of %i ms as %j', (delayMs, text) => {
+  expect(formatDelay(delayMs)).toBe(text);
+});
