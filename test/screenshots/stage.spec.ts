@@ -9,6 +9,7 @@ import {
   identifyDisplay,
   setBlank,
   setDisplaySetup,
+  setLogo,
   setStageOptions,
 } from '../../src/domain/changes/stageChanges';
 import { pauseTimer } from '../../src/domain/changes/timerChanges';
@@ -20,6 +21,11 @@ import { captureScreen } from './support/captureScreen';
 
 const LONG_NOTE =
   'The next speaker is stuck in traffic and will be about ten minutes late. Please take a few more questions from the floor, then introduce the sponsor video and remind everyone that lunch is in the east hall.';
+
+const SAMPLE_LOGO = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 200">
+  <circle cx="160" cy="100" r="70" fill="#38BDF8" />
+  <circle cx="240" cy="100" r="70" fill="#F472B6" opacity="0.8" />
+</svg>`;
 
 const runTimerFrom =
   (remainingSeconds: number): SessionChange =>
@@ -118,6 +124,14 @@ test('Stage Display signals', async ({ host }) => {
     'identify',
     setDisplaySetup(deviceId, { mirrored: false }),
     identifyDisplay(deviceId),
+  );
+  await page.route('**/v1/logos/*', route =>
+    route.fulfill({ contentType: 'image/svg+xml', body: SAMPLE_LOGO }),
+  );
+  await capture(
+    'logo',
+    setDisplaySetup(deviceId, { identifyAt: null }),
+    setLogo({ id: 'a'.repeat(32), visible: true }),
   );
   await capture('blank', setBlank(true));
 });
