@@ -8,6 +8,8 @@ import { colorsByStatusTone, type StatusTone } from './statusTones';
 
 type ChipProps = {
   label: string;
+  /** Precedes `label`, and is truncated instead of it. */
+  prefix?: string;
   tone?: StatusTone;
   size?: 'small' | 'large';
   dot?: boolean;
@@ -17,6 +19,7 @@ type ChipProps = {
 
 export const Chip = ({
   label,
+  prefix,
   tone = 'positive',
   size = 'small',
   dot = false,
@@ -26,6 +29,12 @@ export const Chip = ({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { fill, content, dot: dotTone } = colorsByStatusTone[tone];
+  const textProps = {
+    variant: 'tag',
+    tone: content,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+  } as const;
 
   return (
     <View
@@ -40,13 +49,12 @@ export const Chip = ({
         <View style={[styles.dot, { backgroundColor: colors[dotTone] }]} />
       )}
       {Icon && <Icon color={colors[content]} size={14} />}
-      <AppText
-        variant="tag"
-        tone={content}
-        numberOfLines={1}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        style={styles.label}
-      >
+      {prefix !== undefined && (
+        <AppText {...textProps} style={styles.prefix}>
+          {prefix}
+        </AppText>
+      )}
+      <AppText {...textProps} style={prefix === undefined && styles.label}>
         {label}
       </AppText>
     </View>
@@ -66,4 +74,6 @@ const createStyles = ({ radius }: Theme) =>
     large: { minHeight: 32 },
     dot: { width: 8, height: 8, borderRadius: radius.pill },
     label: { flexShrink: 1 },
+    // Narrows the gap to the width of a space.
+    prefix: { flexShrink: 1, marginRight: -3 },
   });

@@ -28,5 +28,6 @@ export { SettingsSection } from './SettingsSection';
 export type { StatusTone } from './statusTones';
 export { Stepper } from './Stepper';
 export { TextField } from './TextField';
+export { useIsTextFieldFocused } from './textFocus';
 export { showToast } from './Toast';
 export { TapFeedbackProvider, Touchable } from './Touchable';

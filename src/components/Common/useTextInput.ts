@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { useReportTextFocus } from './textFocus';
 import { useImmediateValue } from './useImmediateValue';
 
 export type ControlledInputProps = Omit<
@@ -23,6 +24,7 @@ export const useTextInput = ({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [text, changeText] = useImmediateValue(value, onChangeText);
+  useReportTextFocus(isFocused);
 
   const inputProps: ControlledInputProps = {
     keyboardAppearance: isDark ? 'dark' : 'light',

@@ -8,7 +8,13 @@ import { NotesCard } from '../../components/Controller/Notes/NotesCard';
 import { PageCard } from '../../components/Controller/Page/PageCard';
 import { StageCard } from '../../components/Controller/StageCard';
 import { TimerCard } from '../../components/Controller/Timer/TimerCard';
+import { DevicesCard } from '../../components/Devices/DevicesCard';
+import { DisplayStatusChip } from '../../components/Devices/DisplayStatusChip';
+import { OperatorAlert } from '../../components/Devices/OperatorAlert';
+import { PageTurnKeys } from '../../components/Devices/PageTurnKeys';
+import { PreviewCard } from '../../components/Devices/PreviewCard';
 import { getSessionTitle } from '../../domain/session/labels';
+import { useCues } from '../../hooks/useCues';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useAppSelector } from '../../hooks/useRedux';
 import { useSessionState } from '../../hooks/useSessionState';
@@ -27,6 +33,7 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
   const showTimer = useSessionState(state => state.stageOptions.showTimer);
   const showPage = useSessionState(state => state.stageOptions.showPage);
   useKeepAwake();
+  useCues();
 
   const columnStyle = [styles.stack, isWide && styles.column];
 
@@ -41,18 +48,21 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
         </>
       }
       onBack={() => navigation.popTo('Home')}
+      headerRight={<DisplayStatusChip />}
       circle={false}
       wide={isWide}
       floatingBar={
         <>
           <View style={styles.banners}>
             <FreshStartBanner />
+            <OperatorAlert />
             <ConnectionBanner />
           </View>
           <ControllerActionBar />
         </>
       }
     >
+      <PageTurnKeys />
       {/* One tree for both layouts, so a rotation keeps the note's draft. */}
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={columnStyle}>
@@ -61,6 +71,8 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
           <NotesCard />
         </View>
         <View style={columnStyle}>
+          {isWide && <PreviewCard />}
+          <DevicesCard offersPreview={!isWide} />
           <StageCard />
           <LeaveButton />
         </View>

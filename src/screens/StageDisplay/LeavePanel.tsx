@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { AppText, Button, IconButton } from '../../components/Common';
+import { CueToggles } from '../../components/Devices/CueToggles';
 import { getSessionTitle } from '../../domain/session/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useSessionState } from '../../hooks/useSessionState';
@@ -51,6 +52,7 @@ export const LeavePanel = ({ onClose }: LeavePanelProps) => {
           onPress={onClose}
         />
       </View>
+      <CueToggles />
     </View>
   );
 };

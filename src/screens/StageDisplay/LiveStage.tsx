@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StageView } from '../../components/Stage/StageView';
+import { useCues } from '../../hooks/useCues';
 import { useDeviceId } from '../../hooks/useDeviceId';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useSessionState } from '../../hooks/useSessionState';
@@ -30,6 +31,7 @@ export const LiveStage = () => {
     getConnectionTag(selectConnectionStatus(root)),
   );
   const leavePanel = useLeavePanel();
+  useCues();
 
   useEffect(() => {
     dispatch(reportDrawn());

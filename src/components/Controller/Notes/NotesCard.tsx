@@ -8,6 +8,7 @@ import { useAppSelector } from '../../../hooks/useRedux';
 import { useShownNote } from '../../../hooks/useShownNote';
 import { selectIsOnline } from '../../../redux/session/selectors';
 import { Card, TextField } from '../../Common';
+import { NoteReceipt } from '../../Devices/NoteReceipt';
 import { RowButton } from '../RowButton';
 import { AutoHideButton } from './AutoHideButton';
 import { HideButton } from './HideButton';
@@ -32,7 +33,7 @@ export const NotesCard = () => {
   };
 
   return (
-    <Card overline="Notes">
+    <Card overline="Notes" headerRight={<NoteReceipt />}>
       <TextField
         label="Note"
         hideLabel
