@@ -23,12 +23,18 @@ const exportPreview = (outputDirectory: string) =>
     },
   );
 
-/** Builds this run's own copy of the preview, and serves it at PREVIEW_URL. */
+const buildWeb = () =>
+  promisify(execFile)('npm', ['run', 'build:web'], { cwd: repositoryRoot });
+
+/**
+ * Builds the browser display, and this run's own copy of the preview, which it
+ * serves at PREVIEW_URL.
+ */
 export default async function setUpRun() {
   const previewDirectory = await mkdtemp(
     path.join(tmpdir(), 'wingcue-preview-'),
   );
-  await exportPreview(previewDirectory);
+  await Promise.all([exportPreview(previewDirectory), buildWeb()]);
   const previewServer = await serveDirectory(previewDirectory);
   process.env.PREVIEW_URL = previewServer.url;
 

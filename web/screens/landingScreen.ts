@@ -1,0 +1,19 @@
+import {
+  formatJoinQuery,
+  type JoinLink,
+} from '../../src/domain/input/joinLink';
+import { cloneTemplate, getPart } from '../browser/dom';
+import { mountPage } from './mountScreen';
+
+export const showLandingScreen = (link: JoinLink, onContinue: () => void) => {
+  const card = cloneTemplate('landing');
+  getPart(card, 'code').textContent = link.code;
+  getPart(card, 'continue').onclick = onContinue;
+  getPart<HTMLAnchorElement>(card, 'open-app').href =
+    `wingcue://join?${formatJoinQuery(link)}`;
+  getPart(card, 'explanation').textContent =
+    link.pin === null
+      ? 'This link is for a display. It can’t take control.'
+      : 'A browser shows the stage. The app can also run it.';
+  mountPage(card);
+};

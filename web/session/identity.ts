@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import type { JoinLink } from '../../src/domain/input/joinLink';
+import { generateDeviceSecret } from '../../src/domain/session/joinCredentials';
+import { defineDocument } from '../storage/documents';
+import type { Membership } from '../storage/memberships';
+import { browserRuntime } from './runtime';
+
+const UUID_V4_PATTERN =
+  /^[\da-f]{8}-[\da-f]{4}-4[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/;
+
+const storedSecret = defineDocument(
+  'localStorage',
+  'deviceSecret',
+  v.pipe(v.string(), v.regex(UUID_V4_PATTERN)),
+);
+
+const generateSecret = () =>
+  generateDeviceSecret(browserRuntime.getRandomBytes);
+
+export const loadDeviceSecret = ({ tabSecret }: Membership) => {
+  if (tabSecret !== null) return tabSecret;
+  const secret = storedSecret.read() ?? generateSecret();
+  storedSecret.write(secret);
+  return secret;
+};
+
+/** Differs between browsers, so that the operator can tell them apart. */
+export const getDeviceName = (deviceId: string) =>
+  `Browser ${deviceId.slice(0, 4).toUpperCase()}`;
+
+export const createMembership = (link: JoinLink): Membership => ({
+  ...link,
+  tabSecret: null,
+  resumeData: {
+    sessionToken: null,
+    publicUrl: null,
+    clockOffsetMs: null,
+    signedState: null,
+  },
+});
+
+/** Keeps the state and clock offset. The token belongs to the old identity. */
+export const assignTabIdentity = (membership: Membership): Membership => ({
+  ...membership,
+  tabSecret: generateSecret(),
+  resumeData: { ...membership.resumeData, sessionToken: null },
+});
