@@ -124,8 +124,10 @@ const layoutElements = (
   );
   if (content.logoId !== null) {
     const tagOnly = { ...content, timer: null, wallClock: null };
+    // The status row's height comes off both ends, to keep the logo centered.
+    const rect = insetRect(safeRect, 0, safeRect.height - body.height);
     return [
-      { kind: 'logo', id: 'stage-logo', rect: body, logoId: content.logoId },
+      { kind: 'logo', id: 'stage-logo', rect, logoId: content.logoId },
       ...layoutStatusRow(tagOnly, statusRow, context),
     ];
   }
