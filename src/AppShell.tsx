@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { OverlayProvider, TapFeedbackProvider } from './components/Common';
 import { ErrorBoundary } from './components/ErrorBoundary/ErrorBoundary';
+import { EntitlementSync } from './components/Upgrade/EntitlementSync';
 import { ThemeProvider } from './context/ThemeContext';
 import { useHaptics } from './hooks/useHaptics';
 import { useIncomingJoinLink } from './hooks/useIncomingJoinLink';
@@ -17,6 +18,7 @@ export const AppShell = () => {
 
   return (
     <ThemeProvider appearance={appearance}>
+      <EntitlementSync />
       <TapFeedbackProvider onTap={playTapHaptic}>
         <ErrorBoundary>
           <OverlayProvider>

@@ -19,5 +19,6 @@ export const MAX_SESSION_NAME_LENGTH = 40;
 export const MAX_DEVICE_NAME_LENGTH = 24;
 export const MAX_NOTE_LENGTH = 280;
 export const MAX_TITLE_LENGTH = 60;
+export const MAX_SUPPORT_MESSAGE_LENGTH = 5000;
 
 export const countCodePoints = (text: string) => Array.from(text).length;

@@ -11,6 +11,7 @@ import { useAppSelector } from '../../hooks/useRedux';
 import { useSessionState } from '../../hooks/useSessionState';
 import { selectIsOnline } from '../../redux/session/selectors';
 import { Card, SwitchRow } from '../Common';
+import { ShowLogoRow } from '../Logo/ShowLogoRow';
 import { TimerEditDialog } from './Timer/TimerEditDialog';
 import type { TimerEdit } from './Timer/timerEdits';
 
@@ -60,6 +61,7 @@ export const StageCard = () => {
             onChange={showNextTitle => changeOptions({ showNextTitle })}
           />
         )}
+        <ShowLogoRow />
       </View>
       {edit && (
         <TimerEditDialog

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
+import { getLogoUrl } from '../../api/logoUrl';
 import { fonts } from '../../constants/theme';
 import type { StageElement, StageScene } from '../../domain/stage/scene';
 import { useServices } from '../../hooks/useServices';
@@ -83,7 +84,7 @@ const StageElementContent = ({
         <Image
           testID={element.id}
           alt="Event logo"
-          source={{ uri: `${serverUrl}/v1/logos/${element.logoId}` }}
+          source={{ uri: getLogoUrl(serverUrl, element.logoId) }}
           resizeMode="contain"
           onError={() => onLogoError(element.logoId)}
           style={position}

@@ -31,9 +31,17 @@ export const parseDeviceName = (text: string) =>
 export const parseSessionName = (text: string) =>
   checkLength(collapseWhitespace(text), MAX_SESSION_NAME_LENGTH);
 
-export const parseNote = (text: string): Result<string> => {
-  const note = text.replace(/\r\n?/g, '\n').trim();
-  return note === ''
-    ? fail('Type a note first.')
-    : checkLength(note, MAX_NOTE_LENGTH);
+/** Required text that keeps its line breaks. */
+export const parseParagraphs = (
+  text: string,
+  maxLength: number,
+  emptyMessage: string,
+): Result<string> => {
+  const paragraphs = text.replace(/\r\n?/g, '\n').trim();
+  return paragraphs === ''
+    ? fail(emptyMessage)
+    : checkLength(paragraphs, maxLength);
 };
+
+export const parseNote = (text: string) =>
+  parseParagraphs(text, MAX_NOTE_LENGTH, 'Type a note first.');

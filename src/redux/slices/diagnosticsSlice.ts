@@ -8,7 +8,7 @@ const entrySchema = v.object({ loggedAt: v.number(), text: v.string() });
 
 export const diagnosticsSchema = defineStoredList(entrySchema);
 
-export type DiagnosticEntry = v.InferOutput<typeof entrySchema>;
+type DiagnosticEntry = v.InferOutput<typeof entrySchema>;
 
 /** Recent connection events. They hold no code, PIN, token, name or note. */
 export const diagnosticsSlice = createSlice({
@@ -23,3 +23,14 @@ export const diagnosticsSlice = createSlice({
 });
 
 export const { logDiagnostic } = diagnosticsSlice.actions;
+
+export const formatDiagnostics = (
+  entries: DiagnosticEntry[],
+  deviceDescription: string,
+) =>
+  [
+    deviceDescription,
+    ...entries.map(
+      ({ loggedAt, text }) => `${new Date(loggedAt).toISOString()} ${text}`,
+    ),
+  ].join('\n');

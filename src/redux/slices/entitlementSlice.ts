@@ -1,18 +1,19 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { Entitlement } from '../../domain/entitlement';
 
 export const entitlementSchema = v.object({
   pro: v.boolean(),
   checkedAt: v.number(),
 });
 
-const initialState: v.InferOutput<typeof entitlementSchema> = {
-  pro: false,
-  checkedAt: 0,
-};
+const initialState: Entitlement = { pro: false, checkedAt: 0 };
 
 export const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState,
-  reducers: {},
+  reducers: {
+    entitlementChecked: (_entitlement, action: PayloadAction<Entitlement>) =>
+      action.payload,
+  },
 });

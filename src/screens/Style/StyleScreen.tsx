@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Screen } from '../../components/Common';
+import { LogoCard } from '../../components/Logo/LogoCard';
 import { ColorsCard } from '../../components/Style/ColorsCard';
 import { LayoutCard } from '../../components/Style/LayoutCard';
 import { PresetsCard } from '../../components/Style/PresetsCard';
@@ -110,6 +111,7 @@ export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
           warnAtMs={warnAtMs}
           onChange={newWarnAtMs => editDraft({ warnAtMs: newWarnAtMs })}
         />
+        <LogoCard />
       </ScrollView>
       <DiscardDialog hasChanges={hasChanges} />
     </Screen>
