@@ -4,7 +4,7 @@ import { advanceTime } from '../support/fakeTime';
 import { setTitles } from '../support/stageScene';
 import { startSession } from '../support/testNetwork';
 
-const mockRenderedIds = [];
+const mockRenders = [];
 
 // Puts a Profiler inside the real component's memo boundary.
 jest.mock('../../src/components/Stage/StageElementView', () => {
@@ -12,39 +12,47 @@ jest.mock('../../src/components/Stage/StageElementView', () => {
   const { type: Content, compare } = jest.requireActual(
     '../../src/components/Stage/StageElementView',
   ).StageElementView;
-  const ProfiledContent = props => (
-    <Profiler id={props.element.id} onRender={id => mockRenderedIds.push(id)}>
-      <Content {...props} />
-    </Profiler>
-  );
+  const { useServices } = jest.requireActual('../../src/hooks/useServices');
+  const ProfiledContent = props => {
+    const { screen } = useServices();
+    const recordRender = id => mockRenders.push({ id, screen });
+    return (
+      <Profiler id={props.element.id} onRender={recordRender}>
+        <Content {...props} />
+      </Profiler>
+    );
+  };
   return { StageElementView: memo(ProfiledContent, compare) };
 });
 
 const startFullStage = async () => {
   const { host, addDevice } = await startSession();
-  await addDevice('Display');
+  const display = await addDevice('Display');
   await host.applyChange(setTitles('Opening talk'));
   await host.applyChange(showNote('Two more questions'));
-  return host;
+  return { host, display };
 };
 
 /** Skips the first seconds, in which the clock offset settles. */
-const recordRenders = async durationMs => {
+const recordRenders = async (display, durationMs) => {
   await advanceTime(10_000);
-  mockRenderedIds.length = 0;
+  mockRenders.length = 0;
   await advanceTime(durationMs);
-  return mockRenderedIds;
+  // The Controller's preview draws a stage too.
+  return mockRenders
+    .filter(({ screen }) => screen === display.services.screen)
+    .map(({ id }) => id);
 };
 
 test('a running timer renders only the time and its progress, once a second', async () => {
-  const host = await startFullStage();
+  const { host, display } = await startFullStage();
   await host.applyChange(startTimer());
-  expect(await recordRenders(20_000)).toEqual(
+  expect(await recordRenders(display, 20_000)).toEqual(
     Array(20).fill(['stage-timer', 'stage-progress']).flat(),
   );
 });
 
 test('heartbeats render nothing on an idle stage', async () => {
-  await startFullStage();
-  expect(await recordRenders(20_000)).toEqual([]);
+  const { display } = await startFullStage();
+  expect(await recordRenders(display, 20_000)).toEqual([]);
 });
