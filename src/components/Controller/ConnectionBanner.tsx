@@ -20,8 +20,8 @@ const WaitingForHostBanner = () => {
     <>
       <Banner
         icon={Hourglass}
-        title="No controller can let you in"
-        message="Wait for one, or carry on with a new code."
+        title="Waiting for a controller"
+        message="If none is open, carry on with a new code."
         action={{ label: 'New code', onPress: () => setIsDialogVisible(true) }}
       />
       <NewCodeDialog
@@ -65,8 +65,8 @@ export const ConnectionBanner = () => {
           title="Offline. Reconnecting…"
           message={
             hasUndeliveredChange
-              ? 'Not delivered yet: your last change.'
-              : 'The stage keeps running. Check your connection.'
+              ? 'Your last change is not delivered yet.'
+              : 'Check your network. The stage runs on.'
           }
         />
       );

@@ -55,5 +55,11 @@ export const ControllerActionBar = () => {
 
 const styles = StyleSheet.create({
   // Neither label changes the size, so the items beside it stay still.
-  blank: { width: '42%', height: 52, paddingVertical: 0, paddingHorizontal: 8 },
+  blank: {
+    width: '42%',
+    maxWidth: 168,
+    height: 52,
+    paddingVertical: 0,
+    paddingHorizontal: 8,
+  },
 });

@@ -5,6 +5,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { setStageOptions } from '../../domain/changes/stageChanges';
+import type { TimerEdit } from '../../domain/changes/timerEdits';
 import type { StageOptions } from '../../domain/session/types';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useAppSelector } from '../../hooks/useRedux';
@@ -13,7 +14,6 @@ import { selectIsOnline } from '../../redux/session/selectors';
 import { Card, SwitchRow } from '../Common';
 import { ShowLogoRow } from '../Logo/ShowLogoRow';
 import { TimerEditDialog } from './Timer/TimerEditDialog';
-import type { TimerEdit } from './Timer/timerEdits';
 
 export const StageCard = () => {
   const changeSession = useChangeSession();

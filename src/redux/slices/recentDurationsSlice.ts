@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { MAX_DURATION_MS, MIN_DURATION_MS } from '../../domain/limits';
 import { defineStoredList } from '../persistence/documents';
 
-const MAX_RECENT_DURATION_COUNT = 4;
+const MAX_RECENT_DURATION_COUNT = 5;
 
 /** In milliseconds, newest first. */
 export const recentDurationsSchema = defineStoredList(

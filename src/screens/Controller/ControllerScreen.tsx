@@ -23,10 +23,14 @@ import type { ScreenProps } from '../../navigation/types';
 import { createStyles } from './ControllerScreen.styles';
 
 const TWO_COLUMN_MIN_WIDTH = 700;
+/** Fits both enlarged cards and the Notes card. */
+const ENLARGED_CARDS_MIN_HEIGHT = 1100;
 
 export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
   const styles = useStyles(createStyles);
-  const isWide = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= TWO_COLUMN_MIN_WIDTH;
+  const isTall = height >= ENLARGED_CARDS_MIN_HEIGHT && isWide;
   const title = useSessionState(state => getSessionTitle(state.session));
   const code = useSessionState(state => state.session.code);
   const pin = useAppSelector(root => root.session.membership?.pin);
@@ -66,8 +70,13 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
       {/* One tree for both layouts, so a rotation keeps the note's draft. */}
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={columnStyle}>
-          {showTimer && <TimerCard isEnlarged={!showPage} />}
-          {showPage && <PageCard isEnlarged={!showTimer} />}
+          {showTimer && <TimerCard isEnlarged={isTall || !showPage} />}
+          {showPage && (
+            <PageCard
+              isEnlarged={isTall || !showTimer}
+              hasSegmentControls={!showTimer}
+            />
+          )}
           <NotesCard />
         </View>
         <View style={columnStyle}>

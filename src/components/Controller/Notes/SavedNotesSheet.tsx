@@ -54,7 +54,7 @@ export const SavedNotesSheet = ({
     <BottomSheet
       visible
       title="Saved notes"
-      subtitle="Kept on this device, for every session"
+      subtitle="Kept for every session"
       onClose={onClose}
       footer={
         <>

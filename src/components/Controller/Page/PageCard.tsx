@@ -13,11 +13,12 @@ import { PageNumber } from './PageNumber';
 import { PageSheet } from './PageSheet';
 
 type PageCardProps = {
-  /** Takes the height and the segment controls of the hidden timer card. */
   isEnlarged: boolean;
+  /** They are in the timer card, unless that is hidden. */
+  hasSegmentControls: boolean;
 };
 
-export const PageCard = ({ isEnlarged }: PageCardProps) => {
+export const PageCard = ({ isEnlarged, hasSegmentControls }: PageCardProps) => {
   const changeSession = useChangeSession();
   const isOnline = useAppSelector(selectIsOnline);
   const page = useSessionState(state => state.page);
@@ -57,7 +58,7 @@ export const PageCard = ({ isEnlarged }: PageCardProps) => {
           onPress={() => changeSession(turnPage(1))}
         />
       </View>
-      {isEnlarged && <SegmentControls />}
+      {hasSegmentControls && <SegmentControls />}
       {isSheetVisible && (
         <PageSheet page={page} onClose={() => setIsSheetVisible(false)} />
       )}
@@ -68,6 +69,12 @@ export const PageCard = ({ isEnlarged }: PageCardProps) => {
 const styles = StyleSheet.create({
   compactCard: { paddingVertical: 12 },
   row: { flexDirection: 'row', gap: 8 },
-  button: { flex: 3, gap: 2, minHeight: 60, paddingHorizontal: 0 },
+  button: {
+    flex: 3,
+    gap: 2,
+    minWidth: 78,
+    minHeight: 60,
+    paddingHorizontal: 0,
+  },
   enlargedButton: { minHeight: 132, borderRadius: 24 },
 });

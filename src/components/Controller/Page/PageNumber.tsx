@@ -1,9 +1,13 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet, View } from 'react-native';
 import type { Page } from '../../../domain/session/types';
+import { useTheme } from '../../../hooks/useTheme';
 import { AppText, LIMITED_FONT_SCALE, Touchable } from '../../Common';
 import { useFittedFontSize } from '../useFittedFontSize';
 
-const TOTAL_SCALE = 0.55;
+const TOTAL_SCALE = 0.52;
+/** A digit is wider than the mean character, which counts the narrow colon. */
+const DIGIT_WIDTH_RATIO = 1.1;
 
 type PageNumberProps = {
   page: Page;
@@ -18,9 +22,10 @@ export const PageNumber = ({
   disabled,
   onPress,
 }: PageNumberProps) => {
+  const { colors } = useTheme();
   const totalText = total === null ? '' : ` / ${total}`;
   const { fontSize, onLayout } = useFittedFontSize(
-    String(current).length * 1.1 + totalText.length * TOTAL_SCALE * 0.9,
+    String(current).length * DIGIT_WIDTH_RATIO + totalText.length * TOTAL_SCALE,
     isEnlarged ? 150 : 44,
   );
 
@@ -33,14 +38,13 @@ export const PageNumber = ({
       onLayout={onLayout}
       style={!isEnlarged && styles.compact}
     >
-      <AppText
-        variant="overline"
-        align="center"
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-      >
-        Page
-      </AppText>
-      <View style={[styles.number, { height: isEnlarged ? 175 : 44 }]}>
+      <View style={styles.heading}>
+        <AppText variant="overline" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
+          Page
+        </AppText>
+        <Pencil color={colors.primary} size={12} />
+      </View>
+      <View style={[styles.number, { height: isEnlarged ? 170 : 44 }]}>
         <AppText
           testID="controller-page"
           variant="numeral"
@@ -66,6 +70,12 @@ export const PageNumber = ({
 
 const styles = StyleSheet.create({
   compact: { flex: 4 },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+  },
   number: { justifyContent: 'center' },
   text: { flexShrink: 0 },
 });

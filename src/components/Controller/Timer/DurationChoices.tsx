@@ -10,40 +10,39 @@ const COMMON_DURATIONS_MS = [1, 3, 5, 10, 12, 15, 20, 30, 45, 60].map(
 
 type DurationChoicesProps = { onChoose(durationMs: number): void };
 
+/** Lists each duration once: a common one keeps its position when it is recent. */
 export const DurationChoices = ({ onChoose }: DurationChoicesProps) => {
   const recentDurations = useAppSelector(root => root.recentDurations);
+  const customDurations = recentDurations.filter(
+    durationMs => !COMMON_DURATIONS_MS.includes(durationMs),
+  );
+
+  const renderChoice = (durationMs: number) => (
+    <Button
+      key={durationMs}
+      label={formatDuration(durationMs)}
+      variant={recentDurations.includes(durationMs) ? 'secondary' : 'tertiary'}
+      size="compact"
+      onPress={() => onChoose(durationMs)}
+      style={[
+        styles.choice,
+        COMMON_DURATIONS_MS.includes(durationMs) && styles.common,
+      ]}
+    />
+  );
 
   return (
     <>
-      {recentDurations.length > 0 && (
+      {customDurations.length > 0 && (
         <Field label="Recent">
           <View style={styles.choices}>
-            {recentDurations.map(durationMs => (
-              <Button
-                key={durationMs}
-                label={formatDuration(durationMs)}
-                aria-label={`Recent ${formatDuration(durationMs)}`}
-                variant="secondary"
-                size="compact"
-                onPress={() => onChoose(durationMs)}
-                style={styles.recent}
-              />
-            ))}
+            {customDurations.map(renderChoice)}
           </View>
         </Field>
       )}
       <Field label="Common">
         <View style={styles.choices}>
-          {COMMON_DURATIONS_MS.map(durationMs => (
-            <Button
-              key={durationMs}
-              label={formatDuration(durationMs)}
-              variant="tertiary"
-              size="compact"
-              onPress={() => onChoose(durationMs)}
-              style={styles.common}
-            />
-          ))}
+          {COMMON_DURATIONS_MS.map(renderChoice)}
         </View>
       </Field>
     </>
@@ -52,7 +51,7 @@ export const DurationChoices = ({ onChoose }: DurationChoicesProps) => {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  recent: { minWidth: '18%', paddingHorizontal: 8 },
+  choice: { minWidth: '18.5%', paddingHorizontal: 8 },
   // Five to a row.
   common: { flexGrow: 1, minWidth: '17%', paddingHorizontal: 2 },
 });

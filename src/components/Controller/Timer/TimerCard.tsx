@@ -12,7 +12,6 @@ import { TimerSheet } from './TimerSheet';
 import { TimerStatusLine } from './TimerStatusLine';
 
 type TimerCardProps = {
-  /** Also takes the height of the page card, which is hidden. */
   isEnlarged: boolean;
 };
 

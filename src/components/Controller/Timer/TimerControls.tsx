@@ -69,6 +69,6 @@ export const TimerControls = ({ isEnlarged }: TimerControlsProps) => {
 };
 
 const styles = StyleSheet.create({
-  enlarged: { minHeight: 92 },
+  enlarged: { minHeight: 92, borderRadius: 24 },
   row: { flexDirection: 'row', gap: 8 },
 });

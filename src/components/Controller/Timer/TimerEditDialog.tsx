@@ -1,5 +1,10 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
+import {
+  appendStart,
+  getTimerConfirmation,
+  type TimerEdit,
+} from '../../../domain/changes/timerEdits';
 import type { SessionChange } from '../../../domain/session/types';
 import { useChangeSession } from '../../../hooks/useChangeSession';
 import { useDeviceClockFormat } from '../../../hooks/useDeviceClockFormat';
@@ -7,11 +12,6 @@ import { useAppDispatch } from '../../../hooks/useRedux';
 import { useTimerStatus } from '../../../hooks/useTimerStatus';
 import { recordDuration } from '../../../redux/slices/recentDurationsSlice';
 import { ConfirmDialog } from '../../Common';
-import {
-  appendStart,
-  getTimerConfirmation,
-  type TimerEdit,
-} from './timerEdits';
 
 type TimerEditDialogProps = {
   edit: TimerEdit;

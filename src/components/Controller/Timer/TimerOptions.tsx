@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import type { TimerEdit } from '../../../domain/changes/timerEdits';
 import { getWarningThresholdOptions } from '../../../domain/style/warningThresholds';
 import { useSessionState } from '../../../hooks/useSessionState';
 import { Divider, SelectRow, SwitchRow } from '../../Common';
 import { TimerEditDialog } from './TimerEditDialog';
-import type { TimerEdit } from './timerEdits';
 
 /** The options of a timer that counts down. Each is confirmed by itself. */
 export const TimerOptions = () => {

@@ -27,7 +27,7 @@ export const TimerReadout = ({ isEnlarged, trailing }: TimerReadoutProps) => {
   const height = isEnlarged ? 132 : 76;
   const { fontSize, onLayout } = useFittedFontSize(
     text.length,
-    isEnlarged ? 124 : 84,
+    isEnlarged ? 124 : 80,
   );
 
   return (
@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   },
   digits: { flex: 1, justifyContent: 'center' },
   // The line box is taller than the digits, and overflows the row evenly.
-  text: { flexShrink: 0, marginTop: -6, pointerEvents: 'none' },
+  text: { flexShrink: 0, marginTop: -8, pointerEvents: 'none' },
   bar: { height: 6, marginBottom: 4 },
 });

@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
+import type { TimerEdit } from '../../../domain/changes/timerEdits';
 import { getErrorMessage } from '../../../domain/result';
 import {
   BottomSheet,
@@ -12,7 +13,6 @@ import {
 import { DurationChoices } from './DurationChoices';
 import { DurationPickers, TimeOfDayPickers } from './TimePickers';
 import { TimerEditDialog } from './TimerEditDialog';
-import type { TimerEdit } from './timerEdits';
 import { TimerOptions } from './TimerOptions';
 import { useTimerForm } from './useTimerForm';
 
@@ -44,19 +44,22 @@ export const TimerSheet = ({ onClose }: TimerSheetProps) => {
         title="Edit timer"
         onClose={onClose}
         footer={
-          <Button
-            label="Set timer"
-            disabled={error !== undefined}
-            onPress={submitForm}
-          />
+          <>
+            {/* In the footer, the tabs stay still as the sheet changes height. */}
+            <SegmentedTabs
+              label="Timer mode"
+              options={MODE_OPTIONS}
+              value={form.mode}
+              onChange={mode => form.setMode(mode)}
+            />
+            <Button
+              label="Set timer"
+              disabled={error !== undefined}
+              onPress={submitForm}
+            />
+          </>
         }
       >
-        <SegmentedTabs
-          label="Timer mode"
-          options={MODE_OPTIONS}
-          value={form.mode}
-          onChange={mode => form.setMode(mode)}
-        />
         {form.mode === 'countdown' && (
           <>
             <DurationChoices

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { formatTimeOfDay } from '../../../domain/timer/format';
 import type { TimerStatusReading } from '../../../domain/timer/readTimerStatus';
 import { isCountingDown } from '../../../domain/timer/timer';
@@ -46,6 +47,7 @@ export const TimerStatusLine = () => {
           tone="textSecondary"
           numberOfLines={1}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.endTime}
         >
           {`${status === 'finished' ? 'Ended' : 'Ends'} at ${formatTimeOfDay(timer.endAt, clockFormat)}`}
         </AppText>
@@ -54,3 +56,5 @@ export const TimerStatusLine = () => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ endTime: { flexShrink: 0 } });

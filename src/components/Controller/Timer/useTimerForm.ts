@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import type { TimerEdit } from '../../../domain/changes/timerEdits';
 import { MIN_DURATION_MS } from '../../../domain/limits';
 import { fail, succeed, type Result } from '../../../domain/result';
 import type { Timer, TimerMode } from '../../../domain/session/types';
@@ -12,7 +13,6 @@ import { useDeviceClockFormat } from '../../../hooks/useDeviceClockFormat';
 import { useServices } from '../../../hooks/useServices';
 import { useSessionClock } from '../../../hooks/useSessionClock';
 import { useTimerStatus } from '../../../hooks/useTimerStatus';
-import type { TimerEdit } from './timerEdits';
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 

@@ -1,4 +1,4 @@
-import { setStageOptions } from '../../../domain/changes/stageChanges';
+import { setStageOptions } from './stageChanges';
 import {
   countDownTo,
   resetTimer,
@@ -6,13 +6,9 @@ import {
   setTimerMode,
   setTimerOptions,
   startTimer,
-} from '../../../domain/changes/timerChanges';
-import type {
-  ClockFormat,
-  SessionChange,
-  Timer,
-} from '../../../domain/session/types';
-import { formatDuration, formatTimeOfDay } from '../../../domain/timer/format';
+} from './timerChanges';
+import type { ClockFormat, SessionChange, Timer } from '../session/types';
+import { formatDuration, formatTimeOfDay } from '../timer/format';
 
 /** A change to the timer that the operator has yet to confirm. */
 export type TimerEdit =
