@@ -133,7 +133,7 @@ test('disables changes while offline', async () => {
   act(() => host.link.goOffline());
   await advanceTime(100);
 
-  expect(host.view.getByText('You’re offline')).toBeOnTheScreen();
+  expect(host.view.getByText('Offline. Reconnecting…')).toBeOnTheScreen();
   expect(
     host.view.getByRole('button', { name: 'Add a segment' }),
   ).toBeDisabled();

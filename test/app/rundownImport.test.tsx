@@ -17,7 +17,7 @@ test('previews a table before anything changes', async () => {
   expect(host.view.getByText('2 segments · 1 h')).toBeOnTheScreen();
   expect(host.view.getByText('Panel')).toBeOnTheScreen();
   expect(
-    host.view.getByText(/heading or total: row 1, row 4/),
+    host.view.getByText('Row 4 isn’t a segment: Total · 60'),
   ).toBeOnTheScreen();
   expect(listTitles(host.state)).toEqual([]);
 });

@@ -14,8 +14,14 @@ import { MAX_DEVICE_NAME_LENGTH } from '../../domain/limits';
 import type { DisplaySetup } from '../../domain/session/types';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useSessionState } from '../../hooks/useSessionState';
-import { Button, Field, SegmentedTabs, showToast, SwitchRow } from '../Common';
-import { TextPrompt } from '../Style/TextPrompt';
+import {
+  Button,
+  Field,
+  SegmentedTabs,
+  showToast,
+  SwitchRow,
+  TextPrompt,
+} from '../Common';
 import { LivePreview } from './LivePreview';
 
 const LAYOUT_OPTIONS = [

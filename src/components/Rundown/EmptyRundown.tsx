@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useAppSelector } from '../../hooks/useRedux';
 import { selectIsOnline } from '../../redux/session/selectors';
 import { Button, EmptyState } from '../Common';
-import { OfflineBanner } from './OfflineBanner';
+import { ConnectionBanner } from '../Controller/ConnectionBanner';
 
 type EmptyRundownProps = { onAddSegment(): void };
 
@@ -19,7 +19,7 @@ export const EmptyRundown = ({ onAddSegment }: EmptyRundownProps) => {
       <EmptyState
         icon={ListOrdered}
         title="Plan the whole show"
-        message="List your talks or songs once. Then one tap sets the timer and pages for each."
+        message="List your talks or songs once. Each one then sets its own timer and pages."
         action={{
           label: 'Paste a rundown',
           icon: ClipboardPaste,
@@ -40,7 +40,7 @@ export const EmptyRundown = ({ onAddSegment }: EmptyRundownProps) => {
           onPress={() => navigation.navigate('SavedRundowns')}
         />
       </EmptyState>
-      <OfflineBanner />
+      <ConnectionBanner />
     </>
   );
 };

@@ -16,8 +16,14 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useServices } from '../../hooks/useServices';
 import { useSessionState } from '../../hooks/useSessionState';
 import { saveRundown } from '../../redux/slices/savedRundownsSlice';
-import { AppText, Button, Card, ConfirmDialog, showToast } from '../Common';
-import { TextPrompt } from '../Style/TextPrompt';
+import {
+  AppText,
+  Button,
+  Card,
+  ConfirmDialog,
+  showToast,
+  TextPrompt,
+} from '../Common';
 
 /** Saves the session's rundown on this phone. A used name asks to replace. */
 export const SaveRundownCard = () => {

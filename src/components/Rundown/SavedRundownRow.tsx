@@ -17,8 +17,14 @@ import {
   deleteRundown,
   saveRundown,
 } from '../../redux/slices/savedRundownsSlice';
-import { BottomSheet, Button, IconButton, ListRow, showToast } from '../Common';
-import { TextPrompt } from '../Style/TextPrompt';
+import {
+  BottomSheet,
+  Button,
+  IconButton,
+  ListRow,
+  showToast,
+  TextPrompt,
+} from '../Common';
 import { ApplySegmentsDialog } from './ApplySegmentsDialog';
 
 type SavedRundownRowProps = { rundown: SavedRundown; onApplied(): void };

@@ -5,7 +5,7 @@ import {
   isBehind,
 } from '../../domain/rundown/labels';
 import { getSchedule } from '../../domain/rundown/schedule';
-import { getDeviceClockFormat } from '../../domain/timer/deviceClockFormat';
+import { useDeviceClockFormat } from '../../hooks/useDeviceClockFormat';
 import { useSessionState } from '../../hooks/useSessionState';
 import { AppText, LIMITED_FONT_SCALE } from '../Common';
 import { useRundown, useSessionSecond } from './useRundown';
@@ -20,12 +20,13 @@ const lineProps = {
 export const ScheduleStatus = () => {
   const { rundown, progress, segments, nextIndex } = useRundown();
   const timer = useSessionState(state => state.timer);
+  const clockFormat = useDeviceClockFormat();
   const now = useSessionSecond();
   if (now === null) return null;
 
   const schedule = getSchedule({ rundown, progress, timer }, now);
   const { delayMs, hasEnded } = schedule;
-  const endText = formatShowEnd(schedule, getDeviceClockFormat(now));
+  const endText = formatShowEnd(schedule, clockFormat);
   return (
     <>
       {delayMs === null ? (
@@ -37,7 +38,7 @@ export const ScheduleStatus = () => {
           {...lineProps}
           tone={isBehind(delayMs) ? 'warning' : 'primary'}
         >
-          {hasEnded ? 'Finished' : 'Show is'} {formatDelay(delayMs)}
+          {hasEnded ? 'Ran' : 'Show is'} {formatDelay(delayMs)}
         </AppText>
       )}
       {endText !== null && (

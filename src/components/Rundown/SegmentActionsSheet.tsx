@@ -18,7 +18,7 @@ import type { Segment } from '../../domain/session/types';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useAppSelector } from '../../hooks/useRedux';
 import { selectIsOnline } from '../../redux/session/selectors';
-import { BottomSheet, Button, showToast } from '../Common';
+import { AppText, BottomSheet, Button, showToast } from '../Common';
 import { useRundown } from './useRundown';
 
 type SegmentActionsSheetProps = {
@@ -63,10 +63,12 @@ export const SegmentActionsSheet = ({
   return (
     <BottomSheet
       visible
-      title={segment.title}
-      subtitle={`Segment ${index + 1} of ${segments.length}`}
+      title={`Segment ${index + 1} of ${segments.length}`}
       onClose={onClose}
     >
+      <AppText variant="label" tone="textSecondary" style={styles.title}>
+        {segment.title}
+      </AppText>
       <View style={styles.actions}>
         <Button
           label="Load this segment"
@@ -121,6 +123,7 @@ export const SegmentActionsSheet = ({
 };
 
 const styles = StyleSheet.create({
+  title: { marginTop: -4 },
   actions: { gap: 8 },
   row: { flexDirection: 'row', gap: 8 },
   half: { flex: 1, paddingHorizontal: 6 },

@@ -71,7 +71,7 @@ export const SegmentEditorSheet = ({
         <TextField
           {...getFieldProps('title')}
           label="Title"
-          placeholder="Welcome"
+          placeholder="A talk, a song, a break"
           characterLimit={MAX_TITLE_LENGTH}
           autoFocus={!segment}
           returnKeyType="next"

@@ -22,14 +22,14 @@ type SegmentRowProps = Segment & {
   isMovable: boolean;
   /** The number of rows by which a drag displaces this one. */
   shift?: number;
-  /** `placeholder` marks the drop position of the `lifted` copy. */
+  /** The `placeholder` leaves a gap where its `lifted` copy will drop. */
   dragRole?: 'placeholder' | 'lifted';
   onOpen(id: string): void;
   onMove(id: string, toIndex: number): void;
   onGrab(id: string): void;
 };
 
-const ROW_PADDING = 5;
+const ROW_PADDING = 7;
 const ROW_GAP = 8;
 
 const MOVE_ACTIONS = [
@@ -75,7 +75,7 @@ export const SegmentRow = memo(function SegmentRow({
         onPress={() => onOpen(id)}
         style={styles.main}
       >
-        <SegmentSummary {...summary} />
+        <SegmentSummary {...summary} index={index + shift} />
       </Touchable>
       <View
         testID={`drag-handle-${index}`}
@@ -85,7 +85,7 @@ export const SegmentRow = memo(function SegmentRow({
           if (isMovable) onGrab(id);
           return false;
         }}
-        style={[styles.handle, !isMovable && styles.placeholder]}
+        style={[styles.handle, !isMovable && styles.disabled]}
       >
         <GripVertical color={colors.textSecondary} size={20} />
       </View>
@@ -103,8 +103,14 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }: Theme) =>
       boxShadow: shadows.card,
     },
     now: { backgroundColor: colors.primaryContainer },
-    placeholder: { opacity: 0.35 },
-    lifted: { boxShadow: shadows.floating },
+    placeholder: { opacity: 0 },
+    disabled: { opacity: 0.35 },
+    lifted: {
+      outlineWidth: 2,
+      outlineStyle: 'solid',
+      outlineColor: colors.primary,
+      boxShadow: shadows.floating,
+    },
     main: {
       flex: 1,
       flexDirection: 'row',

@@ -6,6 +6,7 @@ import type { SegmentDraft } from '../../domain/rundown/types';
 import { formatDuration } from '../../domain/timer/format';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
+import { useTimerReading } from '../../hooks/useTimerReading';
 import { AppText, LIMITED_FONT_SCALE } from '../Common';
 
 export type SegmentStatus = 'upcoming' | 'next' | 'now' | 'done' | 'skipped';
@@ -38,6 +39,9 @@ export const describeSegment = (props: SegmentSummaryProps) => {
     .filter(Boolean)
     .join(' · ');
 };
+
+/** A component of its own, so that a tick renders only these digits. */
+const TimerText = () => useTimerReading()?.text;
 
 /** A segment's number, title, details and duration, for a parent row. */
 export const SegmentSummary = (props: SegmentSummaryProps) => {
@@ -85,14 +89,14 @@ export const SegmentSummary = (props: SegmentSummaryProps) => {
           </AppText>
         )}
       </View>
-      {durationMs !== null && (
+      {(isNow || durationMs !== null) && (
         <AppText
           variant="numeral"
           tone={tone}
           maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={styles.duration}
         >
-          {formatDuration(durationMs)}
+          {isNow ? <TimerText /> : formatDuration(durationMs ?? 0)}
         </AppText>
       )}
     </>

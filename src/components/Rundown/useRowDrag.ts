@@ -91,7 +91,8 @@ export const useRowDrag = <Row extends { id: string }>({
     updateTarget();
   });
 
-  const isDragging = drag !== null;
+  // Another operator can delete the row during the drag.
+  const isDragging = rows.some(({ id }) => id === drag?.id);
   useEffect(() => {
     if (!isDragging) return;
     const interval = setInterval(scrollAtEdge, SCROLL_INTERVAL_MS);

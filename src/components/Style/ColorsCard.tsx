@@ -12,11 +12,17 @@ import {
   type StageColors,
 } from '../../domain/style/colors';
 import { useStyles } from '../../hooks/useStyles';
-import { AppText, Banner, Button, Card, Touchable } from '../Common';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  TextPrompt,
+  Touchable,
+} from '../Common';
 import { ColorDot } from './ColorDot';
 import { ProChip } from './ProChip';
 import { SwatchGrid } from './SwatchGrid';
-import { TextPrompt } from './TextPrompt';
 
 type ColorsCardProps = {
   colors: StageColors;

@@ -19,11 +19,17 @@ import {
   deletePreset,
   renamePreset,
 } from '../../redux/slices/presetsSlice';
-import { AppText, Button, Card, ConfirmDialog, Divider } from '../Common';
+import {
+  AppText,
+  Button,
+  Card,
+  ConfirmDialog,
+  Divider,
+  TextPrompt,
+} from '../Common';
 import { ColorSample } from './ColorSample';
 import { ProChip } from './ProChip';
 import { SavedPresetRow } from './SavedPresetRow';
-import { TextPrompt } from './TextPrompt';
 import { TileGroup } from './TileGroup';
 
 type OpenDialog =

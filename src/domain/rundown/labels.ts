@@ -59,7 +59,7 @@ export const formatShowEnd = (
   if (endAt === null) return null;
   const time = formatTimeOfDay(endAt, clockFormat);
   if (hasEnded) return `Ended at ${time}`;
-  return isEndOpen ? `Ends after ${time}` : `Show ends ${time}`;
+  return isEndOpen ? `Earliest end ${time}` : `Show ends at ${time}`;
 };
 
 /** "+1:12", "−0:30" or "0:00". */

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { Theme } from '../../constants/theme';
 
-export const createStyles = ({ spacing }: Theme) =>
+export const createStyles = ({ radius, spacing }: Theme) =>
   StyleSheet.create({
     // Spans the gutters, so that the cards' shadows are not clipped.
     list: { marginHorizontal: -spacing.gutter },
@@ -12,13 +12,12 @@ export const createStyles = ({ spacing }: Theme) =>
     },
     header: { gap: spacing.md },
     input: { height: 132, fontSize: 14 },
-    previewHeading: { gap: 2, paddingTop: spacing.xs },
     segment: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
       paddingVertical: 10,
       paddingLeft: 14,
-      borderRadius: 20,
+      borderRadius: radius.row,
     },
   });

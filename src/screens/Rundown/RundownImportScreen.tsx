@@ -2,21 +2,22 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import {
-  AppText,
   Banner,
   Button,
   Card,
+  DiscardDialog,
   Screen,
   showToast,
   TextField,
 } from '../../components/Common';
+import { ConnectionBanner } from '../../components/Controller/ConnectionBanner';
 import { ApplySegmentsDialog } from '../../components/Rundown/ApplySegmentsDialog';
 import { ImportErrors } from '../../components/Rundown/ImportErrors';
 import { ImportExamples } from '../../components/Rundown/ImportExamples';
-import { OfflineBanner } from '../../components/Rundown/OfflineBanner';
+import { ImportSummary } from '../../components/Rundown/ImportSummary';
 import { SegmentSummary } from '../../components/Rundown/SegmentSummary';
 import { appendSegments } from '../../domain/changes/rundownChanges';
-import { formatCount, formatSummary } from '../../domain/rundown/labels';
+import { formatCount } from '../../domain/rundown/labels';
 import {
   findSkippedRows,
   MAX_TEXT_LENGTH,
@@ -29,7 +30,6 @@ import { useSessionState } from '../../hooks/useSessionState';
 import { useStyles } from '../../hooks/useStyles';
 import type { ScreenProps } from '../../navigation/types';
 import { selectIsOnline } from '../../redux/session/selectors';
-import { DiscardDialog } from '../Style/DiscardDialog';
 import { createStyles } from './RundownImportScreen.styles';
 
 export const RundownImportScreen = ({
@@ -113,17 +113,7 @@ export const RundownImportScreen = ({
       {segments.length + errors.length === 0 && <ImportExamples />}
       <ImportErrors errors={errors} />
       {segments.length > 0 && (
-        <View style={styles.previewHeading}>
-          <AppText variant="section" role="heading">
-            {formatSummary(segments)}
-          </AppText>
-          {skippedRows.length > 0 && (
-            <AppText variant="caption" tone="textSecondary">
-              Read as a heading or total:{' '}
-              {skippedRows.map(row => `row ${row.number}`).join(', ')}
-            </AppText>
-          )}
-        </View>
+        <ImportSummary segments={segments} skippedRows={skippedRows} />
       )}
     </View>
   );
@@ -131,12 +121,12 @@ export const RundownImportScreen = ({
   return (
     <Screen
       title="Paste a rundown"
-      subtitle="You see it before anything changes"
+      subtitle="Preview it before it applies"
       onBack={navigation.goBack}
       scroll={false}
       footer={
         <>
-          <OfflineBanner />
+          <ConnectionBanner />
           <Button
             label={
               segments.length > 0 ? `Use ${segmentCountText}` : 'Use segments'
@@ -176,7 +166,10 @@ export const RundownImportScreen = ({
           onCancel={() => setStep('editing')}
         />
       )}
-      <DiscardDialog hasChanges={text.trim() !== '' && step !== 'applied'} />
+      <DiscardDialog
+        hasChanges={text.trim() !== '' && step !== 'applied'}
+        message="This text isn’t in the rundown yet."
+      />
     </Screen>
   );
 };

@@ -15,10 +15,10 @@ import {
   Screen,
 } from '../../components/Common';
 import { ACTION_BAR_HEIGHT } from '../../components/Common/ActionBar';
+import { ConnectionBanner } from '../../components/Controller/ConnectionBanner';
 import { EmptyRundown } from '../../components/Rundown/EmptyRundown';
 import { LoadSegmentDialog } from '../../components/Rundown/LoadSegmentDialog';
 import { NextSegmentRow } from '../../components/Rundown/NextSegmentRow';
-import { OfflineBanner } from '../../components/Rundown/OfflineBanner';
 import { RundownOptionsSheet } from '../../components/Rundown/RundownOptionsSheet';
 import { SegmentActionsSheet } from '../../components/Rundown/SegmentActionsSheet';
 import { SegmentEditorSheet } from '../../components/Rundown/SegmentEditorSheet';
@@ -65,7 +65,7 @@ export const RundownScreen = ({ navigation }: ScreenProps<'Rundown'>) => {
 
   const actionBar = (
     <>
-      <OfflineBanner />
+      <ConnectionBanner />
       <ActionBar>
         <ActionBarItem
           icon={ClipboardPaste}

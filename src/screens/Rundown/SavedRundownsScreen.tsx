@@ -1,6 +1,6 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { EmptyState, Screen } from '../../components/Common';
-import { OfflineBanner } from '../../components/Rundown/OfflineBanner';
+import { ConnectionBanner } from '../../components/Controller/ConnectionBanner';
 import { SavedRundownRow } from '../../components/Rundown/SavedRundownRow';
 import { SaveRundownCard } from '../../components/Rundown/SaveRundownCard';
 import { useAppSelector } from '../../hooks/useRedux';
@@ -33,7 +33,7 @@ export const SavedRundownsScreen = ({
           message="Save a session’s rundown here, and use it again for the next show."
         />
       )}
-      <OfflineBanner />
+      <ConnectionBanner />
     </Screen>
   );
 };

@@ -2,7 +2,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Screen } from '../../components/Common';
+import { Banner, DiscardDialog, Screen } from '../../components/Common';
 import { LogoCard } from '../../components/Logo/LogoCard';
 import { ColorsCard } from '../../components/Style/ColorsCard';
 import { LayoutCard } from '../../components/Style/LayoutCard';
@@ -20,7 +20,6 @@ import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/types';
 import { selectIsOnline } from '../../redux/session/selectors';
-import { DiscardDialog } from './DiscardDialog';
 import { SaveButton } from './SaveButton';
 import { createStyles } from './StyleScreen.styles';
 import { useStyleDraft } from './useStyleDraft';
@@ -113,7 +112,10 @@ export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
         />
         <LogoCard />
       </ScrollView>
-      <DiscardDialog hasChanges={hasChanges} />
+      <DiscardDialog
+        hasChanges={hasChanges}
+        message="They haven’t been saved, so the stage keeps its current style."
+      />
     </Screen>
   );
 };

@@ -13,6 +13,8 @@ export const pasteRundown = async (page: Page, text: string) => {
 /** Presses the drag handle of the row at `index`, and returns its position. */
 export const grabRow = async (page: Page, index: number) => {
   const handle = page.getByTestId(`drag-handle-${index}`);
+  // Unlike a finger, a mouse would select the text that it passes.
+  await page.addStyleTag({ content: '* { user-select: none }' });
   await handle.hover();
   const { x, y, width, height } = (await handle.boundingBox())!;
   await page.mouse.down();

@@ -1,3 +1,4 @@
+import { MAX_DURATION_MS } from '../../limits';
 import { HOUR_MS, MINUTE_MS } from '../../time';
 import { isDurationText, parseDuration } from './parseDuration';
 import {
@@ -30,6 +31,29 @@ const getStepShare = (times: TimeOfDay[], minMs: number, maxMs: number) => {
 const isOffGrid = (times: TimeOfDay[], gridMs: number) =>
   times.some(time => time.msSinceMidnight % gridMs !== 0);
 
+const classifyBeforeTitles = (times: TimeOfDay[], isDaytime: boolean) => {
+  if (times.length === 1) return 'ambiguous';
+  const share = getStepShare(times, 1, LONG_STEP_MS);
+  if (share === 1) return 'start';
+  if (!isDaytime) return 'duration';
+  if (share > 0.5 || (share === 0.5 && isOffGrid(times, HOUR_MS)))
+    return 'start';
+  return getStepShare(times, 1, MAX_DURATION_MS) === 1
+    ? 'ambiguous'
+    : 'duration';
+};
+
+const classifyAfterTitles = (times: TimeOfDay[], isDaytime: boolean) => {
+  if (getStepShare(times, 1, SHORT_STEP_MS) < 0.75) return 'duration';
+  if (isDaytime && isOffGrid(times, HOUR_MS)) {
+    return times.length > 2 ? 'start' : 'ambiguous';
+  }
+  // Song lengths can happen to rise, but are seldom round numbers.
+  return times.length > 2 && !isOffGrid(times, 5 * MINUTE_MS)
+    ? 'ambiguous'
+    : 'duration';
+};
+
 /** `isStartExpected`: the column comes before the titles, as start times do. */
 export const classifyTimes = (
   cells: string[],
@@ -46,19 +70,9 @@ export const classifyTimes = (
   }
 
   const isDaytime = firstMs >= EARLIEST_DAYTIME_MS;
-  if (isStartExpected) {
-    if (times.length === 1) return 'ambiguous';
-    const share = getStepShare(times, 1, LONG_STEP_MS);
-    if (share === 1 || (share > 0.5 && isDaytime)) return 'start';
-    return share === 0.5 && isOffGrid(times, HOUR_MS) && isDaytime
-      ? 'start'
-      : 'duration';
-  }
-  if (times.length < 3 || getStepShare(times, 1, SHORT_STEP_MS) < 0.75) {
-    return 'duration';
-  }
-  if (isDaytime && isOffGrid(times, HOUR_MS)) return 'start';
-  return isOffGrid(times, 5 * MINUTE_MS) ? 'duration' : 'ambiguous';
+  return isStartExpected
+    ? classifyBeforeTitles(times, isDaytime)
+    : classifyAfterTitles(times, isDaytime);
 };
 
 /** Whether each end follows its start, and the next start follows that end. */

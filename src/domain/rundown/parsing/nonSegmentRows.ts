@@ -4,15 +4,19 @@ import { getFilledCells, type Row } from './row';
 import { hasListMarker, splitLine } from './splitLine';
 
 const TOTAL_LABEL =
-  /^(?:(?:grand |sub-? ?)?totals?|sum|summe|gesamt)(?: (?:running |run ?|show )?(?:time|duration|length|minutes|mins?))?(?: ?\(\w+\))?(?:[ :=–—(-]*$|[ :=–—(-]+\d)/i;
+  /^(?:(?:grand |sub-? ?)?totals?|sum|summe|gesamt)(?: (?:running |run ?|show )?(?:time|duration|length|minutes|mins?))?(?: ?\(\w+\))?(?:[ :=–—(-]+|$)/i;
 const DOCUMENT_NAME =
   /\b(agenda|rundown|running order|run ?sheet|run of show|order of service|schedule|programme|set ?list)\b/i;
 /** Also found in song titles, so it counts only above rows with times. */
 const EVENT_NAME =
-  /\b(conference|summit|service|concert|festival|gala|20\d\d|(mon|tues|wednes|thurs|fri|satur|sun)day)\b/i;
+  /\b(conference|summit|service|concert|festival|gala|20\d\d|(mon|tues|wednes|thurs|fri|satur|sun)day)\b(?! [a-z])/i;
 
-export const isTotalRow = (row: Row) =>
-  TOTAL_LABEL.test(getFilledCells(row).find(cell => !isTimeText(cell)) ?? '');
+/** "Total" alone or with its time, but not a title such as "Sum 41 - 5 min". */
+export const isTotalRow = (row: Row) => {
+  const label = getFilledCells(row).find(cell => !isTimeText(cell)) ?? '';
+  const value = label.replace(TOTAL_LABEL, '').replace(/\)$/, '');
+  return TOTAL_LABEL.test(label) && (value === '' || isTimeText(value));
+};
 
 const hasTime = (row: Row) =>
   row.cells.some(cell => {

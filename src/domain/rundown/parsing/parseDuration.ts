@@ -81,9 +81,7 @@ export const parseDuration = (
   const normalizedText = normalizeDuration(text);
   const durationMs = matchDuration(normalizedText, unit ?? 'minutes');
   if (durationMs === null || !Number.isFinite(durationMs)) {
-    return fail(
-      `${quoteValue(text)} isn’t a duration. Write it like 12, 12:30 or 1h30.`,
-    );
+    return fail(`${quoteValue(text)} isn’t a duration. Try 12, 12:30 or 1h30.`);
   }
   if (unit === undefined && AMBIGUOUS_DECIMAL.test(normalizedText)) {
     return fail(

@@ -5,15 +5,13 @@ import { isDurationText } from './parseDuration';
 
 export type TimeOfDay = {
   msSinceMidnight: number;
-  /** With no "am" or "pm", "1:15" may also mean 13:15. */
-  isHalfDayKnown: boolean;
+  /** `unknown` has no "am" or "pm", so "1:15" may also mean 13:15. */
+  notation: '12-hour' | '24-hour' | 'unknown';
 };
 
 export type TimeRange = { start: TimeOfDay; end: TimeOfDay | null };
 
 const HALF_DAY_MS = DAY_MS / 2;
-/** A longer step past noon or midnight is taken for a row out of order. */
-const MAX_WRAPPED_INTERVAL_MS = 6 * HOUR_MS;
 /** No longer cell is a time, which bounds the work on long text. */
 const MAX_TIME_TEXT_LENGTH = 40;
 
@@ -37,12 +35,13 @@ const matchTimeOfDay = (text: string): TimeOfDay | null => {
   const hour = Number(hourText);
   if (hour > (period ? 12 : 24)) return null;
   const hours = period ? (hour % 12) + (period.includes('p') ? 12 : 0) : hour;
+  const plainNotation = hour === 0 || hour > 12 ? '24-hour' : 'unknown';
   return {
     msSinceMidnight:
       (hours % 24) * HOUR_MS +
       Number(minuteText ?? 0) * MINUTE_MS +
       Number(secondText ?? 0) * SECOND_MS,
-    isHalfDayKnown: period !== undefined || hour === 0 || hour > 12,
+    notation: period ? '12-hour' : plainNotation,
   };
 };
 
@@ -68,9 +67,11 @@ export const isTimeText = (text: string) =>
 /** The time from `from` to `to`, or null if `to` is the earlier one. */
 export const measureInterval = (from: TimeOfDay, to: TimeOfDay) => {
   const differenceMs = to.msSinceMidnight - from.msSinceMidnight;
-  const isExact = from.isHalfDayKnown && to.isHalfDayKnown;
-  const intervalMs = modulo(differenceMs, isExact ? DAY_MS : HALF_DAY_MS);
-  return differenceMs >= 0 || intervalMs <= MAX_WRAPPED_INTERVAL_MS
-    ? intervalMs
-    : null;
+  const notations = [from.notation, to.notation];
+  const isExact =
+    notations.includes('24-hour') || !notations.includes('unknown');
+  const cycleMs = isExact ? DAY_MS : HALF_DAY_MS;
+  const intervalMs = modulo(differenceMs, cycleMs);
+  // A longer step past noon or midnight is more likely a row out of order.
+  return differenceMs >= 0 || intervalMs <= cycleMs / 2 ? intervalMs : null;
 };

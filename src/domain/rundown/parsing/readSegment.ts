@@ -17,7 +17,7 @@ import { quoteValue } from './quote';
 import { getCell, type Columns, type Row } from './row';
 
 const failTimeOfDay = (text: string) =>
-  fail(`${quoteValue(text)} isn’t a time of day. Write it like 9:30 or 2 pm.`);
+  fail(`${quoteValue(text)} isn’t a time of day. Try 9:30 or 2 pm.`);
 
 const measureSegment = (start: TimeOfDay, end: TimeOfDay, error: string) => {
   const durationMs = measureInterval(start, end);

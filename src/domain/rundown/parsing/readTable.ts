@@ -42,6 +42,8 @@ const readWithoutHeader = (allRows: Row[]): Table => {
 export const readTable = (allRows: Row[]): Table => {
   const headerIndex = findHeaderIndex(allRows);
   const header = allRows[headerIndex];
-  const rows = allRows.slice(headerIndex + 1).filter(row => !isTotalRow(row));
+  const rows = allRows
+    .slice(headerIndex + 1)
+    .filter((row, index) => index === 0 || !isTotalRow(row));
   return header ? readWithHeader(header, rows) : readWithoutHeader(rows);
 };

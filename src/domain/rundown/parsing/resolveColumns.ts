@@ -75,6 +75,14 @@ const findUnnamedTimeColumns = (columns: Column[], titleIndex: number) => {
   return mostlyTimes.length > 0 ? mostlyTimes : candidates;
 };
 
+/** Such as a "Minutes" column beside a "Seconds" column. */
+const hasSplitDurations = (columns: Column[]) =>
+  new Set(
+    columns
+      .filter(({ role }) => role === 'duration')
+      .flatMap(({ heading }) => readDurationUnit(heading) ?? []),
+  ).size > 1;
+
 /** Of several candidates, the one with units, or else after the titles. */
 const chooseDurationColumn = (
   candidates: Column[],
@@ -113,6 +121,11 @@ export const resolveColumns = (
   let start = findColumn('start');
   let end = findColumn('end');
   const namedDuration = findColumn('duration');
+  if (hasSplitDurations(columns)) {
+    return fail(
+      'The durations are split over columns. Put each in one cell, like 3:30.',
+    );
+  }
   const timeColumns = columns.filter(({ role }) => role === 'time');
   if (!namedDuration && !start && timeColumns.length === 0) {
     timeColumns.push(...findUnnamedTimeColumns(columns, title));

@@ -17,7 +17,7 @@ const LIST_MARKER =
 const SEPARATOR_AT_END =
   /(?: ?[–—|;=([]|[^,:–—-] -|[^\d ,;]-|\D[,:]|[,:] |\.{2,}) ?$/;
 const SEPARATOR_AT_START = /^(?: ?[–—|;)\]]| -|[,:] |-(?=\D))/;
-const TRAILING_PUNCTUATION = /[ ,;:|=([–—-]+$|\.{4,} ?$/;
+const TRAILING_PUNCTUATION = /[ ,;:|=([–—-]+$|(?: \.{2,}|\.{4,}) ?$/;
 const LEADING_PUNCTUATION = /^[ ,;:|)\]–—-]+/;
 /** A four-digit number beside a title is a year or a catalogue number. */
 const YEAR = /^\d{4}$/;
@@ -81,10 +81,10 @@ const findLeadingTime = (line: string): LineTime | undefined => {
 const findInnerDuration = (line: string): LineTime | undefined => {
   if (line.length > MAX_LINE_LENGTH) return undefined;
   const [, before, text = '', after] =
-    /^(.+?)(?: [-–—] | ?[([])(\d[^-–—()[\]]*?[a-z]{3}\.?)[)\]]?((?: [-–—(]|[,:]).+)$/i.exec(
+    /^(.+?)(?: [-–—] | ?[([])(\d[^-–—()[\]]*?)[)\]]?((?: [-–—(]|[,:] ).+)$/i.exec(
       line,
     ) ?? [];
-  return isDurationText(text)
+  return isDurationText(text) && !isBareNumber(text)
     ? { text, rest: `${before}${after}`, isSeparated: true }
     : undefined;
 };

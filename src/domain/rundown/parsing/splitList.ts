@@ -20,6 +20,12 @@ const isCertain = (time: LineTime) =>
 const isClockTime = (time: LineTime | undefined) =>
   time !== undefined && parseTimeRange(time.text) !== null;
 
+/** Spaces that line a number up as a column separate it as a dash does. */
+const readLine = (row: Row, index: number) =>
+  row.cells.length === 1 && / {2}[\d.,]+$/.test(row.text)
+    ? getCell(row, index).replace(/ (?=[\d.,]+$)/, ' - ')
+    : getCell(row, index);
+
 /** The error for a line that ends in a failed attempt at a duration. */
 const findMistypedDuration = (title: string, isTimedList: boolean) => {
   const ending = AFTER_LAST_SEPARATOR.exec(title.slice(-100))?.[1] ?? '';
@@ -35,7 +41,7 @@ const findMistypedDuration = (title: string, isTimedList: boolean) => {
  * off counts if the list is mostly written that way.
  */
 export const splitList = (rows: Row[], index: number): Row[] => {
-  const lines = rows.map(row => ({ row, ...splitLine(getCell(row, index)) }));
+  const lines = rows.map(row => ({ row, ...splitLine(readLine(row, index)) }));
   type Line = (typeof lines)[number];
   const countLines = (predicate: (line: Line) => unknown) =>
     lines.filter(predicate).length;

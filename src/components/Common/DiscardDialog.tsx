@@ -4,12 +4,12 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmDialog } from '../../components/Common';
+import { ConfirmDialog } from './ConfirmDialog';
 
-type DiscardDialogProps = { hasChanges: boolean };
+type DiscardDialogProps = { hasChanges: boolean; message: string };
 
 /** Asks before any navigation that would drop unsaved changes. */
-export const DiscardDialog = ({ hasChanges }: DiscardDialogProps) => {
+export const DiscardDialog = ({ hasChanges, message }: DiscardDialogProps) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
@@ -22,7 +22,7 @@ export const DiscardDialog = ({ hasChanges }: DiscardDialogProps) => {
         visible
         destructive
         title="Discard your changes?"
-        message="They haven’t been saved, so the stage keeps its current style."
+        message={message}
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         onConfirm={() => {

@@ -1,6 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import type { Result } from '../../domain/result';
-import { ConfirmDialog, TextField } from '../Common';
+import { ConfirmDialog } from './ConfirmDialog';
+import { TextField } from './TextField';
 
 type TextPromptProps = Pick<
   ComponentProps<typeof TextField>,
