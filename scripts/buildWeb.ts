@@ -6,6 +6,7 @@ import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { build, type BuildOptions } from 'esbuild';
 import subsetFont from 'subset-font';
+import { minify } from 'terser';
 import {
   darkColors,
   fixedColors,
@@ -68,8 +69,14 @@ const bundleSource = async (options: BuildOptions) => {
     absWorkingDir: REPOSITORY_ROOT,
     tsconfig: 'web/tsconfig.json',
     target: ['safari12', 'chrome69'],
-    // esbuild refuses destructuring for Safari 12 over one rare engine bug.
-    supported: { destructuring: true },
+    // Both browsers have these. esbuild counts them as missing for rare engine
+    // bugs, and for later additions to Unicode.
+    supported: {
+      destructuring: true,
+      'template-literal': true,
+      'regexp-unicode-property-escapes': true,
+    },
+    charset: 'utf8',
     external: ['asset:*'],
     bundle: true,
     minify: true,
@@ -77,6 +84,17 @@ const bundleSource = async (options: BuildOptions) => {
     write: false,
   });
   return outputFiles.map(file => file.text).join('');
+};
+
+/** terser saves another 5%, and adds no syntax newer than `ecma`. */
+const bundleScript = async () => {
+  const bundle = await bundleSource({ entryPoints: ['web/main.ts'] });
+  const { code } = await minify(bundle, {
+    ecma: 2018,
+    compress: { passes: 2, pure_getters: true },
+  });
+  if (!code) throw new Error('terser returned no code');
+  return code;
 };
 
 const formatColorVariables = (colors: Record<string, string>) =>
@@ -111,7 +129,7 @@ const buildWeb = async () => {
     await createFontSubset('Medium', STAGE_CHARACTERS),
   );
   writeAsset('main.css', resolveAssetUrls(await bundleStyles()));
-  writeAsset('main.js', await bundleSource({ entryPoints: ['web/main.ts'] }));
+  writeAsset('main.js', await bundleScript());
   const page = readSource('web/index.html').toString().replace(/^ +/gm, '');
   writeOutput('index.html', resolveAssetUrls(page));
 };

@@ -5,18 +5,14 @@ import {
 } from 'expo-audio';
 import { Platform, Vibration } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import type { Cue, FeedbackService } from '../types';
+import { GAP_MS, PULSE_COUNTS, PULSE_MS } from '../../domain/cues/vibration';
+import type { FeedbackService } from '../types';
 
 const HAPTIC_TYPES = {
   tap: 'impactLight',
   success: 'notificationSuccess',
   error: 'notificationError',
 } as const;
-
-// iOS fixes a pulse at about 400 ms, so cues differ by their pulse count.
-const PULSE_COUNTS: Record<Cue, number> = { note: 1, warning: 2, zero: 3 };
-const PULSE_MS = 400;
-const GAP_MS = 300;
 
 /** iOS takes the delay before each pulse; Android alternates off and on. */
 const buildVibrationPattern = (pulseCount: number) =>
