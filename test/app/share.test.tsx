@@ -64,3 +64,9 @@ test('the display-only link joins the app as a display, with no choice of role',
     status: { phase: 'online' },
   });
 });
+
+test('the PIN is not on screen beside the display-only link', async () => {
+  const { host, credentials } = await openShare();
+  await host.press('Display-only link');
+  expect(host.view.queryByText(credentials.pin)).toBeNull();
+});

@@ -42,7 +42,7 @@ test('Settings and Legal', async ({ openDevice, server }) => {
   await pressButton(page, 'Device name');
   await captureScreen(page, 'settings-device-name');
 
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Open links in');
   await captureScreen(page, 'settings-links');
 

@@ -2,21 +2,21 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { parseDeviceName } from '../../domain/input/text';
 import { MAX_DEVICE_NAME_LENGTH } from '../../domain/limits';
-import { getErrorMessage, succeed } from '../../domain/result';
+import { succeed } from '../../domain/result';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { updateSettings } from '../../redux/slices/settingsSlice';
-import { BottomSheet, Button, SettingsRow, TextField } from '../Common';
+import { SettingsRow, TextPrompt } from '../Common';
+
+const parseDefaultName = (text: string) =>
+  text.trim() === '' ? succeed('') : parseDeviceName(text);
 
 export const DefaultNameRow = () => {
   const dispatch = useAppDispatch();
   const defaultName = useAppSelector(root => root.settings.defaultName);
   const [isEditing, setIsEditing] = useState(false);
-  const [draft, setDraft] = useState(defaultName);
-  const name = draft.trim() === '' ? succeed('') : parseDeviceName(draft);
 
-  const saveName = () => {
-    if (!name.ok) return;
-    dispatch(updateSettings({ defaultName: name.value }));
+  const saveName = (name: string) => {
+    dispatch(updateSettings({ defaultName: name }));
     setIsEditing(false);
   };
 
@@ -28,26 +28,19 @@ export const DefaultNameRow = () => {
         value={defaultName || 'Not set'}
         onPress={() => setIsEditing(true)}
       />
-      <BottomSheet
-        visible={isEditing}
-        title="Default device name"
-        subtitle="Filled in when you create or join a session."
-        onClose={() => setIsEditing(false)}
-        footer={<Button label="Save" disabled={!name.ok} onPress={saveName} />}
-      >
-        <TextField
+      {isEditing && (
+        <TextPrompt
+          title="Default device name"
           label="Name"
-          placeholder="Sound desk"
-          hint="Leave it empty to use “Controller” or “Display”."
-          value={draft}
-          onChangeText={setDraft}
-          error={getErrorMessage(name)}
+          hint="Filled in when you create or join a session."
+          confirmLabel="Save"
+          initialText={defaultName}
           characterLimit={MAX_DEVICE_NAME_LENGTH}
-          autoFocus
-          returnKeyType="done"
-          onSubmitEditing={saveName}
+          parse={parseDefaultName}
+          onSubmit={saveName}
+          onCancel={() => setIsEditing(false)}
         />
-      </BottomSheet>
+      )}
     </>
   );
 };

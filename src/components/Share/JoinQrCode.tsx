@@ -6,16 +6,21 @@ import { useTheme } from '../../hooks/useTheme';
 
 const MAX_SIZE = 300;
 
-type JoinQrCodeProps = { url: string; label: string };
+type JoinQrCodeProps = { url: string };
 
 /** Dark on white in both themes: some scanners cannot read an inverted code. */
-export const JoinQrCode = ({ url, label }: JoinQrCodeProps) => {
+export const JoinQrCode = ({ url }: JoinQrCodeProps) => {
   const { fixedColors } = useTheme();
   const styles = useStyles(createStyles);
   const { width, height } = useWindowDimensions();
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.quietZone}>
+    <View
+      accessible
+      role="img"
+      aria-label="QR code of the link"
+      style={styles.quietZone}
+    >
       <QRCode
         value={url}
         size={Math.round(Math.min(MAX_SIZE, width * 0.6, height * 0.28))}

@@ -14,6 +14,7 @@ import {
   SettingsSection,
   SwitchRow,
 } from '../../components/Common';
+import { CueSection } from '../../components/Devices/CueSection';
 import { DefaultNameRow } from '../../components/Settings/DefaultNameRow';
 import { useOwnsPro } from '../../hooks/useOwnsPro';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
@@ -86,6 +87,7 @@ export const SettingsScreen = ({ navigation }: ScreenProps<'Settings'>) => {
           {...bindSetting('keepAwake')}
         />
       </SettingsSection>
+      <CueSection />
       <SettingsSection title="About">
         <SettingsRow
           icon={LifeBuoy}

@@ -1,9 +1,10 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Monitor from 'lucide-react-native/icons/monitor';
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
   AppText,
-  BottomSheet,
+  Banner,
   Card,
   CodeTile,
   ListRow,
@@ -23,6 +24,17 @@ import type { ScreenProps } from '../../navigation/types';
 import { selectMembership } from '../../redux/session/selectors';
 import { createStyles } from './ShareSessionScreen.styles';
 
+const DISPLAY_LINK_ROW = {
+  icon: Monitor,
+  title: 'Display-only link',
+  subtitle: 'For a screen. It can’t take control.',
+};
+const PIN_LINK_ROW = {
+  icon: KeyRound,
+  title: 'Link with the PIN',
+  subtitle: 'For crew. It can join as a controller.',
+};
+
 export const ShareSessionScreen = ({
   navigation,
 }: ScreenProps<'ShareSession'>) => {
@@ -32,12 +44,17 @@ export const ShareSessionScreen = ({
   const pin = useAppSelector(selectMembership)?.pin ?? null;
   const origin =
     useAppSelector(root => root.session.resumeData.publicUrl) ?? serverUrl;
-  const [isDisplayLinkOpen, setIsDisplayLinkOpen] = useState(false);
+  const [isDisplayOnly, setIsDisplayOnly] = useState(false);
   useKeepAwake();
 
   const { code, displayKey } = session;
-  const joinUrl = formatJoinLink(origin, { code, pin, displayKey: null });
-  const displayUrl = formatJoinLink(origin, { code, pin: null, displayKey });
+  const url = formatJoinLink(
+    origin,
+    isDisplayOnly
+      ? { code, pin: null, displayKey }
+      : { code, pin, displayKey: null },
+  );
+  const host = origin.replace(/^https?:\/\//, '');
 
   return (
     <Screen
@@ -45,34 +62,35 @@ export const ShareSessionScreen = ({
       subtitle={getSessionTitle(session)}
       onBack={navigation.goBack}
     >
+      {/* One link at a time: whoever scans the display-only one must not see the PIN. */}
       <Card style={styles.card}>
-        <JoinQrCode url={joinUrl} label="QR code of the join link" />
+        <JoinQrCode url={url} />
         <AppText variant="caption" tone="textSecondary" align="center">
-          Scan with Wingcue or any camera,{'\n'}or open{' '}
-          {origin.replace(/^https?:\/\//, '')} in a browser
+          {isDisplayOnly
+            ? 'Scan with the screen’s camera,\nor send it the link'
+            : `Scan with Wingcue or any camera,\nor open ${host} in a browser`}
         </AppText>
-        <View style={styles.tiles}>
-          <CodeTile label="Code" value={code} />
-          <CodeTile label="PIN" value={pin ?? ''} />
-        </View>
+        {isDisplayOnly ? (
+          <Banner
+            tone="positive"
+            icon={Monitor}
+            title="Display only"
+            message="This link never reveals the PIN, and can’t take control."
+            style={styles.notice}
+          />
+        ) : (
+          <View style={styles.tiles}>
+            <CodeTile label="Code" value={code} />
+            <CodeTile label="PIN" value={pin ?? ''} />
+          </View>
+        )}
       </Card>
-      <LinkButtons url={joinUrl} />
+      <LinkButtons url={url} />
       <ListRow
-        icon={Monitor}
-        title="Display-only link"
-        subtitle="For a screen. It can’t take control."
-        onPress={() => setIsDisplayLinkOpen(true)}
+        {...(isDisplayOnly ? PIN_LINK_ROW : DISPLAY_LINK_ROW)}
+        onPress={() => setIsDisplayOnly(!isDisplayOnly)}
       />
       <JoinStatusCard onOpenDevices={() => navigation.navigate('Devices')} />
-      <BottomSheet
-        visible={isDisplayLinkOpen}
-        title="Display-only link"
-        subtitle="It joins as a display, and never reveals the PIN."
-        onClose={() => setIsDisplayLinkOpen(false)}
-        footer={<LinkButtons url={displayUrl} />}
-      >
-        <JoinQrCode url={displayUrl} label="QR code of the display-only link" />
-      </BottomSheet>
     </Screen>
   );
 };
