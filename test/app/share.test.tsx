@@ -70,3 +70,13 @@ test('the PIN is not on screen beside the display-only link', async () => {
   await host.press('Display-only link');
   expect(host.view.queryByText(credentials.pin)).toBeNull();
 });
+
+test('a host on Share is told of a refused device, with a way to Upgrade', async () => {
+  const { host, addDevice } = await openShare();
+  await addDevice('Display');
+  await addDevice('Display', 'Foyer');
+  expect(host.view.getByText('Foyer couldn’t join')).toBeOnTheScreen();
+
+  await host.press('Upgrade');
+  expect(host.view.getByText('Wingcue Pro')).toBeOnTheScreen();
+});

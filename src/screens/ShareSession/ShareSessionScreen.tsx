@@ -10,6 +10,7 @@ import {
   ListRow,
   Screen,
 } from '../../components/Common';
+import { OperatorAlert } from '../../components/Devices/OperatorAlert';
 import { JoinQrCode } from '../../components/Share/JoinQrCode';
 import { JoinStatusCard } from '../../components/Share/JoinStatusCard';
 import { LinkButtons } from '../../components/Share/LinkButtons';
@@ -61,6 +62,7 @@ export const ShareSessionScreen = ({
       title="Share session"
       subtitle={getSessionTitle(session)}
       onBack={navigation.goBack}
+      floatingBar={<OperatorAlert />}
     >
       {/* One link at a time: whoever scans the display-only one must not see the PIN. */}
       <Card style={styles.card}>
