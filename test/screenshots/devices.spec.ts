@@ -6,8 +6,8 @@ import { setBlank } from '../../src/domain/changes/stageChanges';
 import { startTimer } from '../../src/domain/changes/timerChanges';
 import { HOUR_MS } from '../../src/domain/time';
 import { createSession, pressButton } from '../browser/support/flows';
+import { test } from '../browser/support/peerFixture';
 import { captureScreen } from './support/captureScreen';
-import { test } from './support/peerFixture';
 
 const OFFLINE_TIMEOUT_MS = 60_000;
 const WRONG_PIN_LIMIT = 20;
@@ -30,6 +30,8 @@ test('the Controller with one display', async ({ openDevice, addPeer }) => {
   await waitForText(page, 'On Lectern');
   await captureScreen(page, 'devices-controller-receipt', {
     sizes: ['small', 'phone', 'tall', 'tablet', 'tabletLandscape'],
+    prepare: () =>
+      page.getByText('Timer', { exact: true }).scrollIntoViewIfNeeded(),
   });
 
   await pressButton(page, 'Lectern online');
@@ -56,6 +58,11 @@ test('operator alerts', async ({ openDevice, addPeer }) => {
   await addPeer('Sound desk', { ...credentials, role: 'controller' });
   await captureScreen(page, 'devices-alert-controller-joined');
   await pressButton(page, 'Dismiss');
+  await pressButton(page, 'Manage devices');
+  await pressButton(page, /^Sound desk,/);
+  await captureScreen(page, 'devices-controller-sheet');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
 
   await addPeer('Band', credentials);
   await captureScreen(page, 'devices-alert-refused');
@@ -99,6 +106,10 @@ test('the Devices screen', async ({ host, addPeer, server }) => {
   await pressButton(page, 'Disconnect');
   await captureScreen(page, 'devices-disconnect');
   await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Foyer,/);
+  await captureScreen(page, 'devices-setup-offline-display');
   await pressButton(page, 'Close');
 
   await pressButton(page, 'New code');

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Device } from '../../domain/devices/device';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText, IconTile, Touchable } from '../Common';
@@ -10,6 +10,9 @@ import {
   type HealthDetail,
 } from './deviceDetails';
 import { DEVICE_STATUSES, DeviceStatusChip } from './DeviceStatusChip';
+
+/** On a narrower screen, or with larger text, the name needs the room. */
+const MIN_WIDTH_WITH_ICON = 350;
 
 const HealthLabel = ({ icon: Icon, text, isWarning }: HealthDetail) => {
   const { colors } = useTheme();
@@ -33,6 +36,7 @@ type DeviceRowProps = {
 
 export const DeviceRow = ({ device, onPress }: DeviceRowProps) => {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const details = getHealthDetails(device);
   const role = describeRole(device);
   const label = [
@@ -44,11 +48,13 @@ export const DeviceRow = ({ device, onPress }: DeviceRowProps) => {
 
   const content = (
     <>
-      <IconTile
-        icon={ROLE_ICONS[device.role]}
-        tone={device.status === 'online' ? 'positive' : 'neutral'}
-        size={38}
-      />
+      {width / fontScale >= MIN_WIDTH_WITH_ICON && (
+        <IconTile
+          icon={ROLE_ICONS[device.role]}
+          tone={device.status === 'online' ? 'positive' : 'neutral'}
+          size={38}
+        />
+      )}
       <View style={styles.text}>
         <View style={styles.heading}>
           <AppText variant="label" numberOfLines={2} style={styles.name}>
@@ -89,7 +95,7 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 2 },
   detail: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
   detailText: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
+import CaretsToAxis from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useState } from 'react';
@@ -91,7 +91,7 @@ export const DisplaySetupFields = ({
       <SwitchRow
         title="Mirror"
         subtitle="For teleprompter glass"
-        icon={FlipHorizontal2}
+        icon={CaretsToAxis}
         value={setup.mirrored}
         disabled={disabled}
         onChange={mirrored => changeSetup({ mirrored })}

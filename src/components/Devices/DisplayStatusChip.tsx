@@ -3,8 +3,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Monitor from 'lucide-react-native/icons/monitor';
+import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, useState } from 'react';
 import {
   AccessibilityInfo,
@@ -34,6 +34,9 @@ type ChipContent = {
   spokenStatus?: string;
 };
 
+const capitalize = (text: string) =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
 const getChipContent = (summary: DisplaySummary): ChipContent => {
   switch (summary.condition) {
     case 'none':
@@ -46,7 +49,7 @@ const getChipContent = (summary: DisplaySummary): ChipContent => {
     case 'offline':
       return {
         tone: 'warning',
-        icon: TriangleAlert,
+        icon: MonitorOff,
         status: summary.condition,
       };
     case 'lowBattery':
@@ -98,14 +101,23 @@ export const DisplayStatusChip = () => {
           { maxWidth: Math.min(availableWidth, MAX_WIDTH) },
         ]}
       >
-        <Chip
-          size="large"
-          tone={tone}
-          icon={icon}
-          dot={!icon}
-          prefix={hasDisplay && isWide ? summary.subject : undefined}
-          label={hasDisplay || isWide ? status : 'Display'}
-        />
+        {isWide ? (
+          <Chip
+            size="large"
+            tone={tone}
+            icon={icon}
+            dot={!icon}
+            prefix={hasDisplay ? summary.subject : undefined}
+            label={status}
+          />
+        ) : (
+          <Chip
+            size="large"
+            tone={tone}
+            icon={icon ?? Monitor}
+            label={hasDisplay ? capitalize(status) : 'Display'}
+          />
+        )}
       </Touchable>
       <PreviewSheet
         visible={isPreviewVisible}

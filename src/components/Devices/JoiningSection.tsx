@@ -29,7 +29,7 @@ export const JoiningSection = ({ onOpenShare }: JoiningSectionProps) => {
         />
         <SwitchRow
           title="Lock joining"
-          subtitle="Only devices that have joined can reconnect"
+          subtitle="No new device can join"
           icon={Lock}
           iconTone={joinLocked ? 'warning' : 'positive'}
           value={joinLocked}

@@ -41,7 +41,8 @@ const ControllerJoinedBanner = ({ name, onDismiss }: DeviceAlertProps) => {
     <Banner
       tone="positive"
       icon={UserPlus}
-      title={`${name} joined as a controller`}
+      title={`${name} joined`}
+      message="As a controller."
       action={
         isLocked ? undefined : { label: 'Lock joining', onPress: lockJoining }
       }
@@ -64,7 +65,7 @@ const LimitReachedBanner = ({ name, onDismiss }: DeviceAlertProps) => {
     <Banner
       icon={UserX}
       title={`${name} couldn’t join`}
-      message="The session was full."
+      message="No slot was free."
       action={{ label: isPro ? 'Devices' : 'Upgrade', onPress: openRemedy }}
       onDismiss={onDismiss}
     />

@@ -24,7 +24,7 @@ export const ControlledStage = ({ onExit }: ControlledStageProps) => {
     getConnectionTag(selectConnectionStatus(root)),
   );
   const bottom = Math.max(insets.bottom, spacing.md);
-  const side = Math.max(insets.left, insets.right, spacing.md);
+  const side = Math.max(insets.left, insets.right, spacing.gutter);
 
   return (
     <View style={styles.screen}>

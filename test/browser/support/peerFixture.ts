@@ -1,6 +1,6 @@
-import { test as baseTest, expect } from '../../browser/support/hostFixture';
 import { ClientDevice } from '../../support/clientDevice';
 import { realNetwork } from '../../support/realNetwork';
+import { test as baseTest, expect } from './hostFixture';
 
 type PeerOptions = {
   code: string;

@@ -1,0 +1,44 @@
+import { createSession, pressButton } from './support/flows';
+import { expect, test } from './support/peerFixture';
+
+test('a receipt and a low-battery alert move no control', async ({
+  openDevice,
+  addPeer,
+}) => {
+  const page = await openDevice();
+  const credentials = await createSession(page);
+  await page.getByLabel('Note', { exact: true }).fill('Wrap up soon');
+  const measureControls = () =>
+    Promise.all(
+      ['Start', 'Next', 'Show', 'Blank'].map(name =>
+        page.getByRole('button', { name, exact: true }).boundingBox(),
+      ),
+    );
+  const expectedBoxes = await measureControls();
+
+  const display = await addPeer('Teleprompter, stage left', credentials);
+  display.client.setBattery({ percent: 12, charging: false });
+  await pressButton(page, 'Show');
+
+  await expect(page.getByText('On Teleprompter, stage left')).toBeInViewport();
+  await expect(page.getByText('12%', { exact: true })).toBeInViewport();
+  expect(await measureControls()).toEqual(expectedBoxes);
+});
+
+test('Show takes the focus away, so that a pedal turns pages again', async ({
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await createSession(page);
+  const noteField = page.getByLabel('Note', { exact: true });
+  await noteField.fill('Wrap up soon');
+  await pressButton(page, 'Show');
+  await expect(noteField).not.toBeFocused();
+
+  await expect(async () => {
+    await page.keyboard.press('PageDown');
+    await expect(page.getByRole('button', { name: 'Prev' })).toBeEnabled({
+      timeout: 1000,
+    });
+  }).toPass();
+});
