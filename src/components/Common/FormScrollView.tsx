@@ -9,8 +9,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-/** Leaves room for the error message below the focused input. */
-const INPUT_CLEARANCE = 48;
+/** Leaves room for the error or the button below the focused input. */
+const INPUT_CLEARANCE = 64;
 
 type FormScrollViewProps = {
   /** Takes the height of its content, where it would fill its parent. */

@@ -39,6 +39,8 @@ type SessionSliceState = {
   alerts: OperatorAlert[];
   isPinLockedOut: boolean;
   hasUndeliveredChange: boolean;
+  /** The Controller's note field. It is here to outlive that screen. */
+  noteDraft: string;
 };
 
 export const EMPTY_RESUME_DATA: ResumeData = {
@@ -57,6 +59,7 @@ const initialState: SessionSliceState = {
   alerts: [],
   isPinLockedOut: false,
   hasUndeliveredChange: false,
+  noteDraft: '',
 };
 
 const excludeType = (alerts: OperatorAlert[], type: OperatorAlert['type']) =>
@@ -102,10 +105,13 @@ export const sessionSlice = createSlice({
           break;
       }
     },
+    setNoteDraft: (session, action: PayloadAction<string>) => {
+      session.noteDraft = action.payload;
+    },
     dismissAlert: (session, action: PayloadAction<OperatorAlert['type']>) => {
       session.alerts = excludeType(session.alerts, action.payload);
     },
   },
 });
 
-export const { dismissAlert } = sessionSlice.actions;
+export const { dismissAlert, setNoteDraft } = sessionSlice.actions;

@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { showNote } from '../../../domain/changes/noteChanges';
 import { parseNote } from '../../../domain/input/text';
 import { MAX_NOTE_LENGTH } from '../../../domain/limits';
 import { useChangeSession } from '../../../hooks/useChangeSession';
-import { useAppSelector } from '../../../hooks/useRedux';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
 import { useShownNote } from '../../../hooks/useShownNote';
 import { selectIsOnline } from '../../../redux/session/selectors';
+import { setNoteDraft } from '../../../redux/slices/sessionSlice';
 import { Card, TextField } from '../../Common';
 import { NoteReceipt } from '../../Devices/NoteReceipt';
 import { RowButton } from '../RowButton';
@@ -20,10 +20,11 @@ const SINGLE_LINE_PATTERN = /^.{0,20}$/;
 const MAX_LINE_COUNT = 3;
 
 export const NotesCard = () => {
+  const dispatch = useAppDispatch();
   const changeSession = useChangeSession();
   const isOnline = useAppSelector(selectIsOnline);
   const shownNote = useShownNote();
-  const [draft, setDraft] = useState('');
+  const draft = useAppSelector(root => root.session.noteDraft);
   const note = parseNote(draft);
 
   const showText = (text: string) => {
@@ -42,7 +43,7 @@ export const NotesCard = () => {
         numberOfLines={SINGLE_LINE_PATTERN.test(draft) ? 1 : MAX_LINE_COUNT}
         characterLimit={MAX_NOTE_LENGTH}
         value={draft}
-        onChangeText={setDraft}
+        onChangeText={text => dispatch(setNoteDraft(text))}
       />
       <View style={styles.row}>
         <AutoHideButton disabled={!isOnline} />
