@@ -32,6 +32,13 @@ describe('the draft', () => {
     expect(display.view.queryByTestId('stage-notes')).toBeNull();
   });
 
+  test('it survives a visit to Home', async () => {
+    const { host } = await startSession();
+    host.typeText('Note', 'Half typed');
+    await pressInOrder(host, 'Back', 'Sunday service');
+    expect(host.view.getByLabelText('Note')).toHaveDisplayValue('Half typed');
+  });
+
   test('Show dismisses the keyboard', async () => {
     const { host } = await startSession();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
@@ -159,6 +166,12 @@ describe('saved notes', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
     expect(host.store.getState().savedNotes).toEqual(['Wrap up', 'Louder']);
   });
+});
+
+test('under Blank the card does not say that the note is showing', async () => {
+  const { host } = await startSession();
+  await pressInOrder(host, 'Show “Louder”', 'Blank');
+  expect(host.view.getByText('Behind Blank: “Louder”')).toBeVisible();
 });
 
 test('Flash reaches the display and keeps the note', async () => {

@@ -1,7 +1,11 @@
 import type { WebSocketRoute } from '@playwright/test';
-import { setPages } from '../browser/support/controllerFlows';
+import { pressInOrder, setPages } from '../browser/support/controllerFlows';
 import { expect, test } from '../browser/support/fixtures';
-import { createSession, pressButton } from '../browser/support/flows';
+import {
+  createSession,
+  joinSession,
+  pressButton,
+} from '../browser/support/flows';
 import { captureScreen } from './support/captureScreen';
 
 test('offline', async ({ openDevice, server }) => {
@@ -63,6 +67,17 @@ for (const { name, title, refuse } of REFUSALS) {
     await captureScreen(page, `controller-${name}`);
   });
 }
+
+test('a controller that the host disconnects', async ({ openDevice }) => {
+  const host = await openDevice();
+  const page = await openDevice();
+  await joinSession(page, await createSession(host), 'Controller', 'Wings');
+  await pressButton(host, 'Manage devices');
+  await pressButton(host, /^Wings,/);
+  await pressInOrder(host, 'Disconnect', 'Disconnect');
+  await expect(page.getByText('You were disconnected')).toBeVisible();
+  await captureScreen(page, 'controller-removed');
+});
 
 test('last week’s session', async ({ openDevice }) => {
   const page = await openDevice();

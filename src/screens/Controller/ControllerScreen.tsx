@@ -67,7 +67,7 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
       }
     >
       <PageTurnKeys />
-      {/* One tree for both layouts, so a rotation keeps the note's draft. */}
+      {/* One tree for both layouts, so a rotation closes no sheet. */}
       <View style={[styles.stack, isWide && styles.columns]}>
         <View style={columnStyle}>
           {showTimer && <TimerCard isEnlarged={isTall || !showPage} />}

@@ -24,7 +24,7 @@ export const PageNumber = ({
 }: PageNumberProps) => {
   const { colors } = useTheme();
   const totalText = total === null ? '' : ` / ${total}`;
-  const { fontSize, onLayout } = useFittedFontSize(
+  const { fontSize, lineBoxHeight, onLayout } = useFittedFontSize(
     String(current).length * DIGIT_WIDTH_RATIO + totalText.length * TOTAL_SCALE,
     isEnlarged ? 150 : 44,
   );
@@ -51,7 +51,7 @@ export const PageNumber = ({
           align="center"
           numberOfLines={1}
           allowFontScaling={false}
-          style={[styles.text, { fontSize, height: fontSize * 1.2 }]}
+          style={[styles.text, { fontSize, height: lineBoxHeight }]}
         >
           {current}
           <AppText

@@ -25,7 +25,7 @@ export const TimerReadout = ({ isEnlarged, trailing }: TimerReadoutProps) => {
   const colors = COLORS_BY_TONE[reading?.tone ?? 'normal'];
   const remainingFraction = reading?.remainingFraction ?? null;
   const height = isEnlarged ? 132 : 76;
-  const { fontSize, onLayout } = useFittedFontSize(
+  const { fontSize, lineBoxHeight, onLayout } = useFittedFontSize(
     text.length,
     isEnlarged ? 124 : 80,
   );
@@ -41,7 +41,7 @@ export const TimerReadout = ({ isEnlarged, trailing }: TimerReadoutProps) => {
             tone={reading?.status === 'paused' ? 'textSecondary' : colors.text}
             numberOfLines={1}
             allowFontScaling={false}
-            style={[styles.text, { fontSize, height: fontSize * 1.2 }]}
+            style={[styles.text, { fontSize, height: lineBoxHeight }]}
           >
             {text}
           </AppText>
