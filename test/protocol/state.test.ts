@@ -102,6 +102,26 @@ describeEachRelay(relay => {
     });
   });
 
+  test("a display's second snapshot for one request is dropped", async () => {
+    const { host, display } = await relay.createSession();
+    const signature = await receiveSignature(host, display);
+    display.send(createSnapshot(host.deviceId, { signature }));
+    display.send(createSnapshot(host.deviceId, { signature }));
+    await display.flushTo(host);
+    expect(host.getMessages('snapshot')).toHaveLength(1);
+  });
+
+  test('a display can answer each snapshot_request', async () => {
+    const { host, display } = await relay.createSession();
+    const signature = await receiveSignature(host, display);
+    for (const name of ['First', 'Second']) {
+      host.send(SNAPSHOT_REQUEST);
+      await display.receive('snapshot_request');
+      display.send(createSnapshot(host.deviceId, { signature, name }));
+      expect((await host.receive('snapshot')).name).toBe(name);
+    }
+  });
+
   test.each([
     ['no signature', { signature: undefined }],
     ['an invented signature', { signature: 'invented' }],

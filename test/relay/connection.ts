@@ -18,9 +18,14 @@ export type AdmittedMember = Member & { sessionId: string };
 export const isAdmitted = (member: Member): member is AdmittedMember =>
   member.sessionId !== undefined;
 
+const isDroppable = (message: ServerMessage) =>
+  message.type === 'join' || ('role' in message && message.role === 'display');
+
 export class Connection {
   readonly socketId = randomUUID();
   readonly rateLimiter = new RateLimiter();
+  /** The displays whose snapshot was delivered since the last request. */
+  readonly snapshotSenderIds = new Set<string>();
   member?: Member;
   isClosed = false;
   private closeTimer?: NodeJS.Timeout;
@@ -33,6 +38,7 @@ export class Connection {
   /** A broadcast passes frame, so that the message is encoded once. */
   send(message: ServerMessage, frame = JSON.stringify(message)): void {
     if (this.isClosed) return;
+    if (isDroppable(message) && this.transport.isCongested()) return;
     this.rateLimiter.recordDelivery(message.type);
     this.transport.send(frame);
   }

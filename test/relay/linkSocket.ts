@@ -34,6 +34,7 @@ export class LinkSocket implements Socket {
           this.transmitFrame('downlink', frame, () => {
             if (this.readyState === 'open') this.onmessage?.({ data: frame });
           }),
+        isCongested: () => false,
         close: code => downlink.enqueue(() => this.emitClose(code)),
       });
       downlink.enqueue(() => {

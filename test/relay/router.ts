@@ -57,6 +57,7 @@ export class Router {
         );
         return this.sendAck(sender, message.sequenceNumber);
       case 'snapshot_request':
+        connection.snapshotSenderIds.clear();
         return broadcastMessage(peers, { ...message, ...senderFields });
       case 'snapshot':
         return this.forwardSnapshot(sender, message);
@@ -84,9 +85,14 @@ export class Router {
       sender.sessionId,
       snapshot.payload,
     );
-    if (isController(sender) || snapshot.signature === signature) {
-      this.forwardToRecipient(sender, { ...snapshot, signature });
+    if (!isController(sender)) {
+      if (snapshot.signature !== signature) return;
+      const recipient = this.findPeer(sender, snapshot.recipientId);
+      const senderIds = recipient?.connection.snapshotSenderIds;
+      if (senderIds?.has(sender.deviceId)) return;
+      senderIds?.add(sender.deviceId);
     }
+    this.forwardToRecipient(sender, { ...snapshot, signature });
   }
 
   private routePing(sender: AdmittedMember, ping: Schemas['PingMessage']) {

@@ -32,6 +32,7 @@ const attachSocket = (core: RelayCore, socket: WebSocket) => {
         socket.send(frame);
       }
     },
+    isCongested: () => socket.bufferedAmount >= limits.queuedBytes / 2,
     close: code => socket.close(code),
   });
   socket.on('message', (data, isBinary) => {

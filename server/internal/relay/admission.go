@@ -21,7 +21,7 @@ func (rm *room) addClient(c *client, sessionID string, joinFrame []byte) {
 	rm.mutex.Lock()
 	defer rm.mutex.Unlock()
 
-	join := delivery{RecipientRole: api.RoleController, IsRequest: true, Frame: joinFrame}
+	join := delivery{RecipientRole: api.RoleController, IsRequest: true, IsDroppable: true, Frame: joinFrame}
 	if sessionID != "" {
 		join.SenderID = c.deviceID
 		rm.admitLocked(c, sessionID)

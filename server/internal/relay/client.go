@@ -12,9 +12,6 @@ import (
 	"wingcue/server/internal/relay/socket"
 )
 
-// maxReplyCredit covers a full burst of requests from every peer.
-const maxReplyCredit = maxAdmittedPerSession * socket.FrameBurst
-
 // client is the protocol state of one socket. Its frames are handled one at a
 // time.
 type client struct {
@@ -32,6 +29,10 @@ type client struct {
 	sessionID        string    // empty while pending
 	admittedAt       int64     // Unix microseconds
 	responseDeadline time.Time // zero once the join is answered
+
+	// snapshotSenderIDs lists the displays whose snapshot was delivered since this
+	// client's last snapshot_request. It is guarded by room.mutex.
+	snapshotSenderIDs []string
 
 	// replyCredit counts requests that were delivered and not yet answered.
 	replyCredit atomic.Int32
@@ -133,24 +134,4 @@ func (c *client) leaveRoom() {
 		c.room.removeClient(c)
 		c.relay.releaseRoom(c.room)
 	}
-}
-
-// grantReplyCredit exempts one reply from the rate limit, so that the requests
-// of peers cannot make this client exceed it.
-func (c *client) grantReplyCredit() {
-	if c.replyCredit.Load() < maxReplyCredit {
-		c.replyCredit.Add(1)
-	}
-}
-
-func (c *client) useReplyCredit(message any) bool {
-	switch message.(type) {
-	case api.SnapshotMessage, api.PongMessage, api.JoinAcceptedMessage, api.JoinDeniedMessage:
-		// Only this method subtracts, and never concurrently.
-		if c.replyCredit.Load() > 0 {
-			c.replyCredit.Add(-1)
-			return true
-		}
-	}
-	return false
 }

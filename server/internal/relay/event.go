@@ -28,8 +28,14 @@ type delivery struct {
 	SenderID      string   `json:"senderId,omitempty"`
 	RecipientID   string   `json:"recipientId,omitempty"`
 	RecipientRole api.Role `json:"recipientRole,omitempty"`
-	IsRequest     bool     `json:"isRequest,omitempty"`
-	Frame         []byte   `json:"-"`
+
+	IsRequest bool `json:"isRequest,omitempty"`
+	// IsDroppable marks a join or a display's frame, which a congested recipient
+	// does not get. Heartbeats and retries repair the loss.
+	IsDroppable       bool `json:"isDroppable,omitempty"`
+	IsDisplaySnapshot bool `json:"isDisplaySnapshot,omitempty"`
+
+	Frame []byte `json:"-"`
 }
 
 // joinResponse is a controller's decision. An empty Denial accepts the join.

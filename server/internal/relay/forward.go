@@ -37,6 +37,7 @@ func (m member) forwardMessage(message any) {
 		m.forwardPresence(message)
 	case api.SnapshotRequestMessage:
 		message.SenderID, message.Role = &m.deviceID, &m.role
+		m.clearSnapshotSenders()
 		m.deliver(delivery{IsRequest: true, Frame: frame.Encode(message)})
 	case api.SnapshotMessage:
 		m.forwardSnapshot(message)
@@ -80,7 +81,9 @@ func (m member) forwardSnapshot(snapshot api.SnapshotMessage) {
 		return
 	}
 	snapshot.SenderID, snapshot.Role = &m.deviceID, &m.role
-	m.deliver(delivery{RecipientID: snapshot.RecipientID, Frame: frame.Encode(snapshot)})
+	m.deliver(delivery{
+		RecipientID: snapshot.RecipientID, IsDisplaySnapshot: m.role == api.RoleDisplay, Frame: frame.Encode(snapshot),
+	})
 }
 
 func (m member) forwardPing(ping api.PingMessage) {
@@ -106,7 +109,7 @@ func (m member) sendAck(sequenceNumber int64) {
 }
 
 func (m member) deliver(d delivery) {
-	d.SenderID = m.deviceID
+	d.SenderID, d.IsDroppable = m.deviceID, m.role == api.RoleDisplay
 	m.dispatch(event{Delivery: &d})
 }
 

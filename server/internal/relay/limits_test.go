@@ -128,35 +128,6 @@ func TestFloodOfControlFramesCloses(t *testing.T) {
 	p.expectClose(4429)
 }
 
-func TestRequestedRepliesAreNotRateLimited(t *testing.T) {
-	n := startNode(t)
-	s := n.createSession()
-	host := n.resume(s, "host", api.RoleController)
-
-	for range 5 {
-		display := n.resume(s, "display", api.RoleDisplay)
-		host.send(buildAcceptance(host.expectJoin("display")))
-		for range socket.FrameBurst/2 - 1 {
-			display.send(snapshotRequest)
-			display.send(relayPing.with(message{"recipientId": "host"}))
-			host.expectType("snapshot_request")
-			host.expectType("ping")
-			host.send(buildSnapshot("display", "{}"))
-			host.send(message{"type": "pong", "recipientId": "display", "sentAt": 1, "sessionTime": 2})
-		}
-	}
-
-	host.expectNothing()
-}
-
-func TestUnrequestedRepliesAreRateLimited(t *testing.T) {
-	s := startStage(startNode(t))
-	for range floodCount {
-		s.host.send(buildSnapshot("nobody", "{}"))
-	}
-	s.host.expectClose(4429)
-}
-
 func TestStalledReaderIsClosedWithoutDelayingItsRoom(t *testing.T) {
 	n := startNode(t)
 	s := n.createSession()
@@ -166,18 +137,11 @@ func TestStalledReaderIsClosedWithoutDelayingItsRoom(t *testing.T) {
 	state := string(frame.Encode(buildState(strings.Repeat("a", frame.MaxPayloadBytes))))
 
 	// The kernel's buffers fill before the queue does.
-	for n.isAdmitted(s, "stalled") {
+	for n.findClient(s, "stalled") != nil {
 		host.sendText(state)
 		mustGet(display.read())
 	}
 
 	stalled.skipToClose(1013)
 	display.expectNothing()
-}
-
-func (n *node) isAdmitted(s session, deviceID string) bool {
-	rm := n.findRoom(s.code)
-	rm.mutex.Lock()
-	defer rm.mutex.Unlock()
-	return rm.findDeviceLocked(s.id, deviceID) != nil
 }

@@ -9,6 +9,8 @@ import (
 const (
 	dropUnknownType      = "unknown_type"
 	dropInvalidSignature = "invalid_signature"
+	dropRepeatedSnapshot = "repeated_snapshot"
+	dropCongested        = "recipient_congested"
 	dropInvalidEvent     = "invalid_event"
 )
 

@@ -129,6 +129,14 @@ func (n *node) resume(s session, deviceID string, role api.Role) *peer {
 	return p
 }
 
+// findClient returns the relay's end of a device's admitted socket, or nil.
+func (n *node) findClient(s session, deviceID string) *client {
+	rm := n.findRoom(s.code)
+	rm.mutex.Lock()
+	defer rm.mutex.Unlock()
+	return rm.findDeviceLocked(s.id, deviceID)
+}
+
 // stage is a session of two controllers and two displays with nothing unread.
 type stage struct {
 	session

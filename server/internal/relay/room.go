@@ -92,13 +92,9 @@ func (rm *room) deliverLocked(sessionID string, d *delivery) {
 			(sessionID == "" || sessionID == c.sessionID) &&
 			(d.RecipientID == "" || d.RecipientID == c.deviceID) &&
 			(d.RecipientRole == "" || d.RecipientRole == c.role)
-		if !isRecipient {
-			continue
+		if isRecipient {
+			c.sendDeliveryLocked(d)
 		}
-		if d.IsRequest {
-			c.grantReplyCredit()
-		}
-		c.socket.Send(d.Frame)
 	}
 }
 
@@ -112,5 +108,7 @@ func (rm *room) closeWithLeave(c *client, reason socket.CloseReason) {
 func (rm *room) closeWithLeaveLocked(c *client, reason socket.CloseReason) {
 	c.socket.Close(reason)
 	leave := api.LeaveMessage{Type: api.LeaveMessageTypeLeave, SenderID: &c.deviceID, Role: &c.role}
-	rm.dispatchLocked(event{SessionID: c.sessionID, Delivery: &delivery{SenderID: c.deviceID, Frame: frame.Encode(leave)}})
+	rm.dispatchLocked(event{SessionID: c.sessionID, Delivery: &delivery{
+		SenderID: c.deviceID, IsDroppable: c.role == api.RoleDisplay, Frame: frame.Encode(leave),
+	}})
 }

@@ -44,23 +44,25 @@ type Broker struct {
 	hasMessages chan struct{}
 
 	// mutex guards the fields below, and is never held during network I/O.
-	mutex       sync.Mutex
-	changes     map[string]bool // by channel: true to subscribe, false to unsubscribe
-	queue       []message
-	queuedBytes int
+	mutex                sync.Mutex
+	changes              map[string]bool // by channel: true to subscribe, false to unsubscribe
+	queue                []message
+	queuedBytes          int
+	queuedBytesByChannel map[string]int
 }
 
 // New starts a Broker, whether or not Redis is reachable.
 func New(options Options) *Broker {
 	ctx, cancel := context.WithCancel(context.Background())
 	b := &Broker{
-		options:     options,
-		nodeID:      rand.Text(),
-		pubSub:      options.Client.Subscribe(ctx),
-		cancel:      cancel,
-		hasChanges:  make(chan struct{}, 1),
-		hasMessages: make(chan struct{}, 1),
-		changes:     map[string]bool{},
+		options:              options,
+		nodeID:               rand.Text(),
+		pubSub:               options.Client.Subscribe(ctx),
+		cancel:               cancel,
+		hasChanges:           make(chan struct{}, 1),
+		hasMessages:          make(chan struct{}, 1),
+		changes:              map[string]bool{},
+		queuedBytesByChannel: map[string]int{},
 	}
 	b.goroutines.Go(func() { b.receiveMessages(ctx) })
 	b.goroutines.Go(func() { b.sendPings(ctx) })

@@ -10,7 +10,9 @@ import (
 
 const (
 	maxQueuedBytes = 32 << 20
-	maxBatchSize   = 256
+	// maxRoomQueuedBytes keeps one room's flood from displacing the other rooms.
+	maxRoomQueuedBytes = 4 << 20
+	maxBatchSize       = 256
 	// maxAge keeps stale messages from arriving after an outage. The devices'
 	// presence messages repair the gap.
 	maxAge = 2 * time.Second
@@ -31,12 +33,13 @@ func (b *Broker) Publish(room string, data []byte) {
 
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	if b.queuedBytes+len(m.data) > maxQueuedBytes {
+	if b.queuedBytes+len(m.data) > maxQueuedBytes || b.queuedBytesByChannel[m.channel]+len(m.data) > maxRoomQueuedBytes {
 		b.options.OnDrop(dropQueueFull)
 		return
 	}
 	b.queue = append(b.queue, m)
 	b.queuedBytes += len(m.data)
+	b.queuedBytesByChannel[m.channel] += len(m.data)
 	sendSignal(b.hasMessages)
 }
 
@@ -94,7 +97,11 @@ func (b *Broker) removeMessages(count int) {
 }
 
 func (b *Broker) removeFirstLocked() {
-	b.queuedBytes -= len(b.queue[0].data)
+	m := b.queue[0]
+	b.queuedBytes -= len(m.data)
+	if b.queuedBytesByChannel[m.channel] -= len(m.data); b.queuedBytesByChannel[m.channel] == 0 {
+		delete(b.queuedBytesByChannel, m.channel)
+	}
 	b.queue[0] = message{}
 	b.queue = b.queue[1:]
 }

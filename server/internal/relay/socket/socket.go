@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	// MaxQueuedBytes limits the frames that wait for one client.
-	MaxQueuedBytes = 1 << 20
+	// maxQueuedBytes limits the frames that wait for one client.
+	maxQueuedBytes = 1 << 20
 	// FrameBurst is the number of frames that a client may send at once.
 	FrameBurst      = 400
 	framesPerSecond = 50

@@ -11,7 +11,7 @@ func (s *Socket) Send(frame []byte) {
 	if !s.IsOpen() {
 		return
 	}
-	if s.queuedBytes+len(frame) > MaxQueuedBytes {
+	if s.queuedBytes+len(frame) > maxQueuedBytes {
 		s.queue = nil
 		s.closeLocked(SlowConsumer)
 		return
@@ -19,6 +19,13 @@ func (s *Socket) Send(frame []byte) {
 	s.queue = append(s.queue, frame)
 	s.queuedBytes += len(frame)
 	s.startWriterLocked()
+}
+
+// IsCongested reports whether the queue is at least half full.
+func (s *Socket) IsCongested() bool {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.queuedBytes >= maxQueuedBytes/2
 }
 
 func (s *Socket) startWriterLocked() {
