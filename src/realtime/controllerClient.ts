@@ -10,6 +10,7 @@ import { createJoinResponder } from './joinResponder';
 import type { MessageOf } from './messages';
 import { createPinLockout } from './pinLockout';
 import { createSessionClient } from './sessionClient';
+import { createSnapshotResponder } from './snapshotResponder';
 import { createStateSync, type StateSync } from './stateSync';
 import type { ControllerClient, ControllerClientOptions } from './types';
 
@@ -27,6 +28,10 @@ export const createControllerClient = (
 
   const createHandler = (channel: Channel): RoleHandler => {
     const stateSync = createStateSync(context, channel, delivery);
+    const answerSnapshotRequest = createSnapshotResponder(
+      channel,
+      stateSync.sendSnapshot,
+    );
     const joinResponder = createJoinResponder(context, channel, {
       expectedPinHash: pinHash,
       pinLockout,
@@ -55,7 +60,7 @@ export const createControllerClient = (
           case 'snapshot':
             return stateSync.mergeMessage(message);
           case 'snapshot_request':
-            return stateSync.sendSnapshot(message.senderId);
+            return answerSnapshotRequest(message.senderId);
           case 'ping':
             return answerPing(message);
         }

@@ -8,6 +8,7 @@ import { createSessionContext, type SessionContext } from './context';
 import type { JoinSecret } from './joinAttempt';
 import type { MessageOf } from './messages';
 import { createSessionClient } from './sessionClient';
+import { createSnapshotResponder } from './snapshotResponder';
 import type { DisplayClient, DisplayClientOptions } from './types';
 
 const createDisplayHandler = (
@@ -35,13 +36,16 @@ const createDisplayHandler = (
       ...signedState,
     });
   };
+  const answerSnapshotRequest = createSnapshotResponder(channel, sendSnapshot);
 
   return {
     expectsPeers: true,
     // Displays do not receive each other's heartbeats.
     isPeer: ({ role }) => role !== 'display',
     handleMessage: message => {
-      if (message.type === 'snapshot_request') sendSnapshot(message.senderId);
+      if (message.type === 'snapshot_request') {
+        answerSnapshotRequest(message.senderId);
+      }
       if (message.type === 'state' || message.type === 'snapshot') {
         adoptState(message);
       }

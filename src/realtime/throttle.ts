@@ -14,6 +14,9 @@ export const FRAME_RATES = {
   repair: { intervalMs: 1000, burstCount: 1 },
 };
 
+/** For each requester, so that one peer cannot fill this device's uplink. */
+export const SNAPSHOT_REPLY_RATE = { intervalMs: 1000, burstCount: 5 };
+
 /** Calls over `rate` are coalesced into one delayed call of `action`. */
 export const createThrottle = (
   runtime: Pick<Runtime, 'getMonotonicTime'>,

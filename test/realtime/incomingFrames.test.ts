@@ -44,6 +44,28 @@ describe.each(['display', 'controller'])('a %s', role => {
     expect(device.status.phase).toBe('online');
   });
 
+  test('answers a flood of snapshot requests with one burst and one delayed reply', async () => {
+    const { device, receiveMessage } = await startIntercepted(role);
+    for (let index = 0; index < 400; index += 1) {
+      receiveMessage({ type: 'snapshot_request' });
+    }
+    await advanceTime(3000);
+
+    expect(getSentMessages(device, 'snapshot')).toHaveLength(6);
+  });
+
+  test("answers a snapshot request during another peer's flood", async () => {
+    const { device, receiveMessage } = await startIntercepted(role);
+    for (let index = 0; index < 400; index += 1) {
+      receiveMessage({ type: 'snapshot_request' });
+    }
+    receiveMessage({ type: 'snapshot_request', senderId: 'other' });
+
+    expect(getSentMessages(device, 'snapshot').at(-1).recipientId).toBe(
+      'other',
+    );
+  });
+
   test('keeps the last good state if a payload is invalid', async () => {
     const { device, receiveMessage } = await startIntercepted(role);
     const { state } = device;
