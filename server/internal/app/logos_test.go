@@ -1,8 +1,11 @@
 package app_test
 
 import (
+	"bufio"
 	"bytes"
+	"fmt"
 	"image/png"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -79,6 +82,31 @@ func TestFileAboveTheSizeLimitIsRefusedBeforeItIsSent(t *testing.T) {
 	request.Header.Set("Expect", "100-continue")
 
 	assertProblem(t, sendRequest(t, request), http.StatusRequestEntityTooLarge, api.ProblemCodeBodyTooLarge)
+}
+
+// startStalledUpload returns once the server is waiting for the request's body.
+func (s *testServer) startStalledUpload(t *testing.T, token string) {
+	conn, err := net.Dial("tcp", s.getAddress())
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = conn.Close() })
+	_, err = fmt.Fprintf(conn, "POST /v1/logos HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer %s\r\n"+
+		"Content-Length: 100\r\nExpect: 100-continue\r\n\r\n", token)
+	require.NoError(t, err)
+	statusLine, err := bufio.NewReader(conn).ReadString('\n')
+	require.NoError(t, err)
+	require.Contains(t, statusLine, "100 Continue")
+}
+
+func TestNodeReceives32UploadsAtOnce(t *testing.T) {
+	server := startLogoServer(t)
+	token := server.createSession(t, server.registerDevice(t)).SessionToken
+	for range 32 {
+		server.startStalledUpload(t, token)
+	}
+
+	received := server.post(t, "/v1/logos", token, testsupport.EncodePNG(t, 4, 4))
+
+	assertProblem(t, received, http.StatusServiceUnavailable, api.ProblemCodeServiceUnavailable)
 }
 
 func TestDeviceHas20UploadsADay(t *testing.T) {

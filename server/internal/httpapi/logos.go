@@ -15,13 +15,18 @@ import (
 	"wingcue/server/internal/problem"
 )
 
-// logoCacheControl is short for an immutable file, because only a fetch that
-// reaches the server postpones the logo's expiry.
-const logoCacheControl = "private, max-age=86400, immutable"
+const (
+	// logoCacheControl is short for an immutable file, because only a fetch that
+	// reaches the server postpones the logo's expiry.
+	logoCacheControl = "private, max-age=86400, immutable"
+	// maxConcurrentUploads bounds the bodies in memory, which the relay shares.
+	maxConcurrentUploads = 32
+)
 
 var (
 	logoIDPattern       = regexp.MustCompile(`^[0-9a-f]{32}$`)
 	errLogosUnavailable = problem.ServiceUnavailable.WithDetail("Logo storage is unreachable or not configured.")
+	errTooManyUploads   = problem.ServiceUnavailable.WithDetail("This node is receiving too many logos at once.")
 )
 
 func (h handlers) uploadLogo(c echo.Context) error {
@@ -35,6 +40,10 @@ func (h handlers) uploadLogo(c echo.Context) error {
 	if h.Logos == nil || !h.IsDatabaseMigrated() {
 		return errLogosUnavailable
 	}
+	if !h.uploadSlots.TryAcquire(1) {
+		return errTooManyUploads
+	}
+	defer h.uploadSlots.Release(1)
 	content, err := readBody(c, logo.MaxUploadBytes)
 	if err != nil {
 		return err

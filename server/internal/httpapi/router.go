@@ -10,6 +10,7 @@ import (
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 	"github.com/prometheus/client_golang/prometheus"
+	"golang.org/x/sync/semaphore"
 
 	"wingcue/server/internal/auth"
 	"wingcue/server/internal/config"
@@ -55,6 +56,7 @@ type Options struct {
 
 type handlers struct {
 	Options
+	uploadSlots *semaphore.Weighted
 }
 
 // NewRouter returns the API's routes. Routes that are added to it later share
@@ -76,7 +78,7 @@ func NewRouter(options Options) *echo.Echo {
 		}),
 	)
 
-	h := handlers{options}
+	h := handlers{Options: options, uploadSlots: semaphore.NewWeighted(maxConcurrentUploads)}
 	venueLimit := newRateLimiter(options.MaxSocketsPerAddress*requestsPerSocket, venueRefillPeriod)
 	router.GET("/healthz", h.getHealth)
 	router.GET("/readyz", h.getReadiness)

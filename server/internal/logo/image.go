@@ -15,7 +15,11 @@ const (
 	// MaxSidePixels is the limit on an image's width and on its height.
 	MaxSidePixels = 4096
 
-	jpegQuality = 90
+	// maxJPEGScanCount bounds decoding time: each scan of a progressive JPEG is a
+	// pass over all pixels, and can be 42 bytes long. Encoders write about 10.
+	maxJPEGScanCount = 128
+	jpegScanMarker   = "\xff\xda"
+	jpegQuality      = 90
 )
 
 var (
@@ -25,15 +29,18 @@ var (
 	ErrImageTooLarge = fmt.Errorf("image is larger than %d by %d pixels", MaxSidePixels, MaxSidePixels)
 )
 
-// checkImageHeader reads only the header, since a small file can declare
-// dimensions whose pixels would exhaust the memory.
-func checkImageHeader(content []byte) error {
+// checkImage decodes no pixel, since a small file can take gigabytes or minutes
+// to decode.
+func checkImage(content []byte) error {
 	header, format, err := image.DecodeConfig(bytes.NewReader(content))
 	if err != nil || (format != "png" && format != "jpeg") || header.Width == 0 || header.Height == 0 {
 		return ErrUnsupportedImage
 	}
 	if header.Width > MaxSidePixels || header.Height > MaxSidePixels {
 		return fmt.Errorf("%w: it is %d by %d", ErrImageTooLarge, header.Width, header.Height)
+	}
+	if format == "jpeg" && bytes.Count(content, []byte(jpegScanMarker)) > maxJPEGScanCount {
+		return fmt.Errorf("%w: it has more than %d scans", ErrUnsupportedImage, maxJPEGScanCount)
 	}
 	return nil
 }

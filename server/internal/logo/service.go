@@ -68,14 +68,10 @@ func NewService(db *gorm.DB, objects *objectstore.Store, quotas Quotas) *Service
 
 // StoreLogo re-encodes content and returns its new, unguessable id.
 func (s *Service) StoreLogo(ctx context.Context, uploader Uploader, content []byte) (string, error) {
-	if err := checkImageHeader(content); err != nil {
+	if err := checkImage(content); err != nil {
 		return "", err
 	}
-	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
-		return "", err
-	}
-	encoded, contentType, err := reencodeImage(content)
-	s.decodeSlots.Release(1)
+	encoded, contentType, err := s.reencodeInSlot(ctx, content)
 	if err != nil {
 		return "", err
 	}
@@ -99,6 +95,14 @@ func (s *Service) StoreLogo(ctx context.Context, uploader Uploader, content []by
 		return "", errors.Join(err, s.db.WithContext(rollbackCtx).Delete(&row).Error)
 	}
 	return row.ID, nil
+}
+
+func (s *Service) reencodeInSlot(ctx context.Context, content []byte) (encoded []byte, contentType string, err error) {
+	if err := s.decodeSlots.Acquire(ctx, 1); err != nil {
+		return nil, "", err
+	}
+	defer s.decodeSlots.Release(1)
+	return reencodeImage(content)
 }
 
 // OpenLogo returns the logo with id, and restarts its retention period.

@@ -8,6 +8,7 @@ import (
 	"image/png"
 	"io"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -85,6 +86,23 @@ func TestDimensionsAreCheckedBeforeDecoding(t *testing.T) {
 		_, err := f.StoreLogo(t.Context(), uploader, testsupport.EncodePNG(t, size.X, size.Y)[:pngHeaderBytes])
 		assert.ErrorIs(t, err, logo.ErrImageTooLarge)
 	}
+}
+
+// encodeProgressiveJPEG returns a valid 8 by 8 image whose scans hold no coefficient.
+func encodeProgressiveJPEG(scanCount int) []byte {
+	const frameHeader = "\xff\xd8\xff\xc2\x00\x0b\x08\x00\x08\x00\x08\x01\x01\x11\x00"
+	const scan = "\xff\xda\x00\x08\x01\x01\x00\x01\x3f\x00\x00"
+	huffmanTable := "\xff\xc4\x00\x14\x10\x01" + strings.Repeat("\x00", 16)
+	return []byte(frameHeader + huffmanTable + strings.Repeat(scan, scanCount) + "\xff\xd9")
+}
+
+func TestProgressiveJPEGIsStored(t *testing.T) {
+	assert.NotEmpty(t, newFixture(t, largeQuotas).storeContent(t, encodeProgressiveJPEG(10)))
+}
+
+func TestJPEGWithTooManyScansIsRefused(t *testing.T) {
+	_, err := newFixture(t, largeQuotas).StoreLogo(t.Context(), uploader, encodeProgressiveJPEG(1000))
+	assert.ErrorIs(t, err, logo.ErrUnsupportedImage)
 }
 
 func TestOtherContentIsRefused(t *testing.T) {
