@@ -63,3 +63,15 @@ test('Show takes the focus from the note', async ({ openDevice }) => {
     .dispatchEvent('click');
   await expect(page.getByRole('textbox', { name: 'Note' })).not.toBeFocused();
 });
+
+test('Leave scrolls clear of the offline banner', async ({
+  openDevice,
+  server,
+}) => {
+  const page = await openDevice();
+  await createSession(page);
+  await server.kill();
+  await expect(page.getByText('Offline. Reconnecting…')).toBeVisible();
+  await pressButton(page, 'Leave session');
+  await expect(page.getByText('Leave Sunday service?')).toBeVisible();
+});

@@ -5,6 +5,8 @@ export const createStyles = ({ fonts, spacing }: Theme) =>
   StyleSheet.create({
     credential: { fontFamily: fonts.bold },
     stack: { gap: spacing.md },
+    // Lets the last control scroll clear of a banner.
+    cards: { gap: spacing.md, paddingBottom: 72 },
     columns: { flexDirection: 'row', alignItems: 'flex-start' },
     column: { flex: 1 },
     // As wide as the action bar below it.

@@ -68,7 +68,7 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
     >
       <PageTurnKeys />
       {/* One tree for both layouts, so a rotation closes no sheet. */}
-      <View style={[styles.stack, isWide && styles.columns]}>
+      <View style={[styles.cards, isWide && styles.columns]}>
         <View style={columnStyle}>
           {showTimer && <TimerCard isEnlarged={isTall || !showPage} />}
           {showPage && (
