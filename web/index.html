@@ -12,12 +12,6 @@
     <script src="asset:main.js" defer></script>
     <link rel="stylesheet" href="asset:main.css" />
     <link rel="preload" href="asset:barlow-bold.woff2" as="font" crossorigin />
-    <link
-      rel="preload"
-      href="asset:barlow-medium.woff2"
-      as="font"
-      crossorigin
-    />
     <link rel="icon" href="asset:icon.svg" />
   </head>
   <body>
@@ -245,9 +239,7 @@
           >
             <div class="centered">
               <h1 id="leave-title">Leave this session?</h1>
-              <p class="caption">
-                To come back, you need the link, or the code and PIN.
-              </p>
+              <p class="caption">You’ll need the link or PIN to come back.</p>
             </div>
             <div class="button-row">
               <button class="button compact" data-part="stay">Stay</button>

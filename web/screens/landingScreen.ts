@@ -13,7 +13,7 @@ export const showLandingScreen = (link: JoinLink, onContinue: () => void) => {
     `wingcue://join?${formatJoinQuery(link)}`;
   getPart(card, 'explanation').textContent =
     link.pin === null
-      ? 'This link is for a display. It can’t take control.'
-      : 'A browser shows the stage. The app can also run it.';
+      ? 'A display-only link can’t take control.'
+      : 'To run the show, use the app.';
   mountPage(card);
 };

@@ -12,14 +12,16 @@ import { clearPinFailures } from '../storage/pinAttempts';
 import { getDeviceName, loadDeviceSecret } from './identity';
 import { browserRuntime } from './runtime';
 
-export type DisplaySession = {
-  readonly client: DisplayClient;
-  readonly deviceId: string;
-  readonly deviceName: string;
+type SessionData = {
   membership: Membership;
   state: SessionState | null;
   status: ConnectionStatus;
 };
+
+/** A live view: the client's callbacks update its fields. */
+export type DisplaySession = Readonly<
+  SessionData & { client: DisplayClient; deviceId: string; deviceName: string }
+>;
 
 /**
  * Connects, and keeps the stored membership current. Calls `onChange` when the
@@ -36,6 +38,12 @@ export const startDisplaySession = (
     deviceSecret: loadDeviceSecret(membership),
   });
   const deviceName = getDeviceName(api.deviceId);
+  const { signedState } = resumeData;
+  const session: SessionData = {
+    membership,
+    state: signedState && decodePayload(signedState.payload, null),
+    status: { phase: 'connecting' },
+  };
 
   const saveResumeData = (nextResumeData: ResumeData) => {
     const previous = session.membership;
@@ -78,15 +86,6 @@ export const startDisplaySession = (
     },
   });
 
-  const { signedState } = resumeData;
-  const session: DisplaySession = {
-    client,
-    deviceId: api.deviceId,
-    deviceName,
-    membership,
-    state: signedState && decodePayload(signedState.payload, null),
-    status: { phase: 'connecting' },
-  };
   writeMembership(membership);
-  return session;
+  return Object.assign(session, { client, deviceId: api.deviceId, deviceName });
 };

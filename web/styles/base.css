@@ -4,9 +4,11 @@
   src: url('asset:barlow-bold.woff2') format('woff2');
 }
 
+/* Fetched when a style first asks for it, which must not hide the digits. */
 @font-face {
   font-family: Barlow;
   font-weight: 500;
+  font-display: swap;
   src: url('asset:barlow-medium.woff2') format('woff2');
 }
 

@@ -114,9 +114,14 @@
   margin: 0 auto 0.25rem;
 }
 
+/* Clear of the toolbar, so that a double click on Leave does not confirm. */
 .confirmation {
+  position: fixed;
+  top: 50%;
+  left: 50%;
   width: 23rem;
-  min-width: 0;
+  max-width: 90%;
+  transform: translate(-50%, -50%);
   border-radius: 1.75rem;
 }
 

@@ -1,27 +1,30 @@
 .page {
-  position: fixed;
-  top: 0;
-  right: 0;
-  bottom: 0;
-  left: 0;
+  position: relative;
   display: flex;
-  overflow-y: auto;
-  -webkit-overflow-scrolling: touch;
-  padding: env(safe-area-inset-top) env(safe-area-inset-right) 0
-    env(safe-area-inset-left);
-  background: radial-gradient(
-      circle at calc(100% - 2rem) 1rem,
-      var(--primaryContainer) 8.5rem,
-      var(--background) calc(8.5rem + 1px)
-    )
-    local;
+  min-height: 100vh;
+  overflow: hidden;
+  padding: env(safe-area-inset-top) env(safe-area-inset-right)
+    env(safe-area-inset-bottom) env(safe-area-inset-left);
+}
+
+.page::before {
+  content: '';
+  position: absolute;
+  top: -37vmin;
+  right: -32vmin;
+  z-index: -1;
+  width: 78vmin;
+  height: 78vmin;
+  border-radius: 50%;
+  background: var(--primaryContainer);
+  opacity: 0.55;
 }
 
 .page-content {
   width: 100%;
   max-width: 28rem;
   margin: 0 auto auto;
-  padding: 1.25rem 1.25rem calc(1.25rem + env(safe-area-inset-bottom));
+  padding: 1.25rem;
 }
 
 .brand {
@@ -49,7 +52,6 @@
 .hero {
   display: flex;
   flex-direction: column;
-  justify-content: center;
   padding: 1.25rem;
   border-radius: 1.75rem;
   background: var(--primaryContainer);
@@ -178,9 +180,15 @@
   }
 
   .sample-stage {
+    flex: 1;
+    flex-direction: column;
+    align-items: center;
+    justify-content: center;
     margin-bottom: 1.25rem;
-    font-size: 1.0625rem;
-    padding-top: 2.5em;
+  }
+
+  .sample-timer {
+    font-size: 7em;
   }
 
   .hero-title {
