@@ -1,20 +1,12 @@
-import path from 'node:path';
 import { pressButton } from './support/flows';
+import { chooseLogo, LOGO_WIDTH } from './support/logoFlows';
 import { expect, expectStageText, test } from './support/proSessionFixture';
-
-const LOGO_PATH = path.resolve(
-  __dirname,
-  '../../ios/Wingcue/Images.xcassets/AppIcon.appiconset/AppIcon.png',
-);
-const LOGO_WIDTH = 1024;
 
 test.use({ serverEntry: 'dev' });
 
 const uploadLogo = async host => {
   await pressButton(host, 'Style');
-  const chooser = host.waitForEvent('filechooser');
-  await pressButton(host, 'Choose a picture');
-  await (await chooser).setFiles(LOGO_PATH);
+  await chooseLogo(host);
   await host.getByRole('button', { name: 'Replace' }).waitFor();
   await pressButton(host, 'Back');
 };

@@ -1,21 +1,10 @@
-import path from 'node:path';
 import { expect, test } from '../browser/support/fixtures';
 import { createSession, pressButton } from '../browser/support/flows';
+import { chooseLogo } from '../browser/support/logoFlows';
 import { captureScreen } from './support/captureScreen';
-
-const LOGO_PATH = path.resolve(
-  __dirname,
-  '../../ios/Wingcue/Images.xcassets/AppIcon.appiconset/AppIcon.png',
-);
 
 const setBillingMode = (page, mode) =>
   page.evaluate(value => window.wingcueFakes.billing.setMode(value), mode);
-
-const chooseLogo = async (page, buttonName = 'Choose a picture') => {
-  const chooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await chooser).setFiles(LOGO_PATH);
-};
 
 const captureLogoCard = (page, name, visibleText) =>
   captureScreen(page, name, {
