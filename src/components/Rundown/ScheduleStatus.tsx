@@ -4,11 +4,12 @@ import {
   formatShowEnd,
   isBehind,
 } from '../../domain/rundown/labels';
-import { getSchedule } from '../../domain/rundown/schedule';
+import { readSchedule } from '../../domain/rundown/schedule';
 import { useDeviceClockFormat } from '../../hooks/useDeviceClockFormat';
 import { useSessionState } from '../../hooks/useSessionState';
+import { useTimedReading } from '../../hooks/useTimedReading';
 import { AppText, LIMITED_FONT_SCALE } from '../Common';
-import { useRundown, useSessionSecond } from './useRundown';
+import { useRundown } from './useRundown';
 
 const lineProps = {
   variant: 'caption',
@@ -21,10 +22,11 @@ export const ScheduleStatus = () => {
   const { rundown, progress, segments, nextIndex } = useRundown();
   const timer = useSessionState(state => state.timer);
   const clockFormat = useDeviceClockFormat();
-  const now = useSessionSecond();
-  if (now === null) return null;
+  const schedule = useTimedReading(now =>
+    now === null ? null : readSchedule({ rundown, progress, timer }, now),
+  );
+  if (schedule === null) return null;
 
-  const schedule = getSchedule({ rundown, progress, timer }, now);
   const { delayMs, hasEnded } = schedule;
   const endText = formatShowEnd(schedule, clockFormat);
   return (

@@ -10,7 +10,7 @@ import type {
 import { resetTimer } from '../timer/timer';
 import { startTimer } from './timerChanges';
 
-export type SegmentLoad = {
+type SegmentLoad = {
   segmentId: string;
   /** The current segment when the operator opened the confirmation. */
   fromSegmentId: string | null;

@@ -10,7 +10,7 @@ import type {
 } from '../session/types';
 
 /** What `restoreSegment` needs to undo a deletion. */
-export type DeletedSegment = {
+type DeletedSegment = {
   segment: Segment;
   index: number;
   run: SegmentRun | undefined;

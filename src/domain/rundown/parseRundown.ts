@@ -14,7 +14,7 @@ export type RundownError = {
   message: string;
 };
 
-export type ParsedRundown = {
+type ParsedRundown = {
   segments: SegmentDraft[];
   errors: RundownError[];
 };

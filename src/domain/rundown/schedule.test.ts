@@ -8,7 +8,7 @@ import {
 import { endShow } from '../changes/progressChanges';
 import { adjustTimer, pauseTimer } from '../changes/timerChanges';
 import { formatDelay } from './labels';
-import { getSchedule } from './schedule';
+import { getSchedule, readSchedule } from './schedule';
 
 const idle = buildRundownState();
 const started = playChanges(idle, [0, loadByTitle('Welcome')]);
@@ -96,4 +96,12 @@ test.each([
   [-3_900_000, '1 h 5 min ahead'],
 ])('formats a delay of %i ms as %j', (delayMs, text) => {
   expect(formatDelay(delayMs)).toBe(text);
+});
+
+test.each([
+  ['at zero while the countdown runs', started, 1, atMinute(5)],
+  ['at the next half minute of overtime', started, 5.25, atMinute(5.5) + 1],
+  ['at the next minute before the show', idle, 0.25, atMinute(1) + 1],
+])('the shown schedule changes %s', (_, state, minute, nextChangeAt) => {
+  expect(readSchedule(state, atMinute(minute)).nextChangeAt).toBe(nextChangeAt);
 });

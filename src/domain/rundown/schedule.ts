@@ -1,4 +1,6 @@
+import { modulo } from '../math';
 import type { Sections, Segment, SegmentRun, Timer } from '../session/types';
+import { MINUTE_MS } from '../time';
 import { getRemainingMs, isCountingDown, resolveTimer } from '../timer/timer';
 import { getPosition, sumDurations } from './segments';
 
@@ -11,6 +13,8 @@ export type Schedule = {
   isEndOpen: boolean;
   hasEnded: boolean;
 };
+
+type ScheduleSections = Pick<Sections, 'rundown' | 'progress' | 'timer'>;
 
 export const getActualMs = (run: SegmentRun, now: number) =>
   Math.max((run.endedAt ?? now) - run.startedAt, 0);
@@ -34,10 +38,7 @@ const getSegmentRemainingMs = (
  * plus the planned durations. A gap therefore puts the show behind, a skipped
  * segment puts it ahead, and a segment with no duration does neither.
  */
-export const getSchedule = (
-  state: Pick<Sections, 'rundown' | 'progress' | 'timer'>,
-  now: number,
-): Schedule => {
+export const getSchedule = (state: ScheduleSections, now: number): Schedule => {
   const { segments } = state.rundown;
   const { runs } = state.progress;
   const { current, next, nextIndex } = getPosition(segments, state.progress);
@@ -75,4 +76,32 @@ export const getSchedule = (
     sumDurations(plannedSegments) +
     unplannedMs;
   return { delayMs: endAt - plannedEndAt, endAt, isEndOpen, hasEnded };
+};
+
+/** The time until `value`, which advances with the clock, passes a step. */
+const getMsPastStep = (value: number, stepMs: number) =>
+  modulo(-value, stepMs) + 1;
+
+/** Adds when the schedule, shown to the minute, can next change by itself. */
+export const readSchedule = (state: ScheduleSections, now: number) => {
+  const schedule = getSchedule(state, now);
+  const { endAt, delayMs, hasEnded } = schedule;
+  if (endAt === null || hasEnded) return { ...schedule, nextChangeAt: null };
+
+  const laterSchedule = getSchedule(state, now + 1);
+  if (laterSchedule.endAt === endAt) {
+    // A running countdown holds the end still until it reaches zero.
+    const { segments } = state.rundown;
+    const { nextIndex } = getPosition(segments, state.progress);
+    const nextChangeAt = endAt - sumDurations(segments.slice(nextIndex));
+    return { ...schedule, nextChangeAt };
+  }
+  const waitMs = Math.min(
+    getMsPastStep(endAt, MINUTE_MS),
+    // A delay is rounded to the nearest minute.
+    delayMs === null || laterSchedule.delayMs === delayMs
+      ? Infinity
+      : getMsPastStep(delayMs, MINUTE_MS / 2),
+  );
+  return { ...schedule, nextChangeAt: now + waitMs };
 };

@@ -10,10 +10,7 @@ import {
 } from '../../components/Common';
 import { ReportRowView } from '../../components/Rundown/ReportRowView';
 import { ReportSummary } from '../../components/Rundown/ReportSummary';
-import {
-  useRundown,
-  useSessionSecond,
-} from '../../components/Rundown/useRundown';
+import { useRundown } from '../../components/Rundown/useRundown';
 import { createReport } from '../../domain/rundown/report';
 import {
   formatReportCsv,
@@ -23,9 +20,11 @@ import { getSchedule } from '../../domain/rundown/schedule';
 import { getSessionTitle } from '../../domain/session/labels';
 import { getDeviceClockFormat } from '../../domain/timer/deviceClockFormat';
 import { formatTimeOfDay } from '../../domain/timer/format';
+import { getNextSecondBoundary } from '../../domain/timer/readTimer';
 import { useServices } from '../../hooks/useServices';
 import { useSessionState } from '../../hooks/useSessionState';
 import { useStyles } from '../../hooks/useStyles';
+import { useTimedReading } from '../../hooks/useTimedReading';
 import type { ScreenProps } from '../../navigation/types';
 import { createStyles } from './ReportScreen.styles';
 
@@ -35,7 +34,12 @@ export const ReportScreen = ({ navigation }: ScreenProps<'Report'>) => {
   const { rundown, progress } = useRundown();
   const timer = useSessionState(state => state.timer);
   const session = useSessionState(state => state.session);
-  const now = useSessionSecond();
+  const isLive = progress.currentSegmentId !== null;
+  const { now } = useTimedReading(time => ({
+    now: time,
+    nextChangeAt:
+      isLive && time !== null ? getNextSecondBoundary(time, 0) : null,
+  }));
   const headerProps = {
     title: 'Report',
     subtitle: getSessionTitle(session),

@@ -7,7 +7,7 @@ import { getFilledCells, type ColumnRole, type Row } from './row';
  * `label` is the title only if no column is `title`. The values of a `time`
  * column tell whether it holds start times or durations.
  */
-export type HeadingRole = ColumnRole | 'label' | 'time' | 'other';
+type HeadingRole = ColumnRole | 'label' | 'time' | 'other';
 
 const MAX_HEADING_LENGTH = 40;
 const MAX_ROWS_ABOVE_HEADER = 10;

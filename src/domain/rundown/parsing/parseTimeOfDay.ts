@@ -9,7 +9,7 @@ export type TimeOfDay = {
   notation: '12-hour' | '24-hour' | 'unknown';
 };
 
-export type TimeRange = { start: TimeOfDay; end: TimeOfDay | null };
+type TimeRange = { start: TimeOfDay; end: TimeOfDay | null };
 
 const HALF_DAY_MS = DAY_MS / 2;
 /** No longer cell is a time, which bounds the work on long text. */

@@ -6,7 +6,7 @@ import { resolveColumns } from './resolveColumns';
 import type { Columns, Row } from './row';
 import { LIST_TITLE_INDEX, splitList } from './splitList';
 
-export type Table = {
+type Table = {
   /** The rows that stand for segments. */
   rows: Row[];
   columns: Result<Columns>;
