@@ -31,7 +31,9 @@ test('the Controller with one display', async ({ openDevice, addPeer }) => {
   await captureScreen(page, 'devices-controller-receipt', {
     sizes: ['small', 'phone', 'tall', 'tablet', 'tabletLandscape'],
     prepare: () =>
-      page.getByText('Timer', { exact: true }).scrollIntoViewIfNeeded(),
+      page
+        .getByText('Timer', { exact: true })
+        .evaluate(element => element.scrollIntoView({ block: 'end' })),
   });
 
   await pressButton(page, 'Lectern online');
@@ -58,11 +60,6 @@ test('operator alerts', async ({ openDevice, addPeer }) => {
   await addPeer('Sound desk', { ...credentials, role: 'controller' });
   await captureScreen(page, 'devices-alert-controller-joined');
   await pressButton(page, 'Dismiss');
-  await pressButton(page, 'Manage devices');
-  await pressButton(page, /^Sound desk,/);
-  await captureScreen(page, 'devices-controller-sheet');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
 
   await addPeer('Band', credentials);
   await captureScreen(page, 'devices-alert-refused');
@@ -73,6 +70,11 @@ test('operator alerts', async ({ openDevice, addPeer }) => {
     await addPeer('Guest', { ...credentials, pin });
   }
   await captureScreen(page, 'devices-alert-pin-lockout');
+  await pressButton(page, 'Lift');
+
+  await pressButton(page, 'Manage devices');
+  await pressButton(page, /^Sound desk,/);
+  await captureScreen(page, 'devices-controller-sheet');
 });
 
 test('the Devices screen', async ({ host, addPeer, server }) => {

@@ -54,7 +54,10 @@ export const Chip = ({
           {prefix}
         </AppText>
       )}
-      <AppText {...textProps} style={prefix === undefined && styles.label}>
+      <AppText
+        {...textProps}
+        style={{ flexShrink: prefix === undefined ? 1 : 0 }}
+      >
         {label}
       </AppText>
     </View>
@@ -73,7 +76,6 @@ const createStyles = ({ radius }: Theme) =>
     small: { minHeight: 24 },
     large: { minHeight: 32 },
     dot: { width: 8, height: 8, borderRadius: radius.pill },
-    label: { flexShrink: 1 },
     // Narrows the gap to the width of a space.
     prefix: { flexShrink: 1, marginRight: -3 },
   });

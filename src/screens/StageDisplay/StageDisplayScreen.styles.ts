@@ -34,7 +34,7 @@ export const createStyles = (theme: Theme) => {
       paddingLeft: spacing.gutter,
       borderRadius: radius.feature,
     },
-    panelText: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
+    panelText: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: 2 },
     panelActions: { flexDirection: 'row', gap: spacing.sm },
     hint: {
       ...floatingSurface,
