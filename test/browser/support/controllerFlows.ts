@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButton } from './flows';
+import { pasteRundown } from './rundownFlows';
 
 export const pressInOrder = async (page: Page, ...names: string[]) => {
   for (const name of names) await pressButton(page, name);
@@ -17,12 +18,8 @@ export const typeNote = (page: Page, text: string) =>
 
 /** From the Controller: pastes three segments and starts the second. */
 export const startRundown = async (page: Page) => {
-  await pressButton(page, 'Rundown');
-  await pressButton(page, 'Paste a rundown');
-  await page
-    .getByLabel('Rundown text')
-    .fill('Welcome,5\nTalk,20\nClosing song,4');
-  await pressInOrder(page, 'Use 3 segments', 'Back');
+  await pasteRundown(page, 'Welcome,5\nTalk,20\nClosing song,4');
+  await pressButton(page, 'Back');
   await pressInOrder(page, 'Next segment', 'Load and start');
   await pressInOrder(page, 'Next segment', 'Load and start');
 };
