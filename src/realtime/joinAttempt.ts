@@ -3,6 +3,7 @@ import type { SessionContext } from './context';
 import type { JoinMessage, MessageOf, ServerMessage } from './messages';
 import { openRelaySocket, type RelaySocket } from './relaySocket';
 
+/** For the handshake and the token. No longer than the relay waits for a join. */
 const OPEN_TIMEOUT_MS = 5000;
 /** The relay's own 5 s for a join response, and a round trip. */
 const JOIN_TIMEOUT_MS = 8000;
@@ -63,7 +64,7 @@ export const startJoinAttempt = (
     }
   };
 
-  const openSocket = (deviceToken?: string) => {
+  const sendJoin = (deviceToken?: string) => {
     if (phase === 'ended') return;
     const { deviceId, instanceId } = api;
     const identity = { code, deviceId, instanceId, name: deviceName, role };
@@ -73,23 +74,30 @@ export const startJoinAttempt = (
       ...credential,
       deviceToken,
     };
-    timer.start(failAttempt, OPEN_TIMEOUT_MS);
+    phase = 'joining';
+    timer.start(failAttempt, JOIN_TIMEOUT_MS);
+    socket?.send(join);
+  };
+
+  // The handshake overlaps the token request, which saves a round trip.
+  const tokenRequest =
+    'sessionToken' in credential
+      ? Promise.resolve(undefined)
+      : api.getDeviceToken(abortController.signal);
+
+  const openSocket = () => {
+    if (phase === 'ended') return;
     socket = openRelaySocket(runtime, api.serverUrl, {
-      onOpen: () => {
-        phase = 'joining';
-        timer.start(failAttempt, JOIN_TIMEOUT_MS);
-        socket?.send(join);
-      },
+      onOpen: () => void tokenRequest.then(sendJoin).catch(failAttempt),
       onMessage: handleMessage,
       onClose: closeCode => endAttempt({ code: closeCode }),
     });
   };
 
-  const tokenRequest =
-    'sessionToken' in credential
-      ? Promise.resolve(undefined)
-      : api.getDeviceToken(abortController.signal);
-  tokenRequest.then(openSocket).catch(failAttempt);
+  timer.start(failAttempt, OPEN_TIMEOUT_MS);
+  tokenRequest.catch(failAttempt);
+  // Deferred, so that the listener is never called before this function returns.
+  Promise.resolve().then(openSocket).catch(failAttempt);
 
   return {
     send: message => socket?.send(message),
