@@ -11,7 +11,7 @@ const LOCK_RETRY_INTERVAL_MS = 200;
 const serverDirectory = path.resolve(__dirname, '../../server');
 const outputDirectory = path.resolve(__dirname, '../../out/bin');
 
-type GoPackage = 'cmd/server' | 'dev' | 'dev/redis';
+type GoPackage = 'cmd/server' | 'dev' | 'dev/echo' | 'dev/load' | 'dev/redis';
 
 const builds = new Map<GoPackage, Promise<string>>();
 
