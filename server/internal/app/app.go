@@ -22,9 +22,12 @@ import (
 	"wingcue/server/internal/website"
 )
 
+// shutdownTimeout starts after ShutdownDelay.
+const shutdownTimeout = 10 * time.Second
+
 // Run serves on listeners until ctx ends or a listener fails. It then fails the
 // readiness check, waits for ShutdownDelay, drains the relay and finishes the
-// open requests.
+// open requests and jobs.
 func Run(ctx context.Context, settings config.Config, listeners Listeners, logger *slog.Logger) (err error) {
 	signer, err := auth.NewSigner([]byte(settings.TokenSigningKey))
 	if err != nil {
@@ -75,13 +78,26 @@ func Run(ctx context.Context, settings config.Config, listeners Listeners, logge
 		mux.Handle("GET /metrics", promhttp.HandlerFor(registry, promhttp.HandlerOpts{}))
 		startServer(listeners.Metrics, mux)
 	}
-	group.Go(func() error { return backends.runBackgroundWork(ctx, logger, registry) })
+	backgroundStopped := make(chan struct{})
+	go func() {
+		defer close(backgroundStopped)
+		backends.runBackgroundWork(ctx, logger, registry)
+	}()
 	logger.Info("server started", "address", listeners.HTTP.Addr().String(), "public_url", settings.PublicURL,
 		"logos", backends.logos != nil, "support_requests", backends.support != nil, "jobs", backends.hasJobs())
 
 	<-ctx.Done()
 	logger.Info("server stopping")
 	time.Sleep(settings.ShutdownDelay)
-	drainConnections(socketRelay, servers, logger)
+	shutdownCtx, cancel := context.WithTimeout(context.Background(), shutdownTimeout)
+	defer cancel()
+	drainConnections(shutdownCtx, socketRelay, servers, logger)
+	// asynq takes no context, and needs over 40 s to stop on an unresponsive
+	// Redis. An abandoned delivery is repeated from its row.
+	select {
+	case <-backgroundStopped:
+	case <-shutdownCtx.Done():
+		logger.Warn("jobs did not stop", "timeout", shutdownTimeout.String())
+	}
 	return group.Wait()
 }

@@ -78,19 +78,23 @@ func (b *backends) hasJobs() bool {
 }
 
 // runBackgroundWork migrates the database, then handles jobs until ctx ends.
-func (b *backends) runBackgroundWork(ctx context.Context, logger *slog.Logger, registerer prometheus.Registerer) error {
+// Its failure is only logged, because a show runs without it.
+func (b *backends) runBackgroundWork(ctx context.Context, logger *slog.Logger, registerer prometheus.Registerer) {
 	if b.db == nil || database.MigrateWithRetry(ctx, b.db, logger) != nil {
-		return nil
+		return
 	}
 	b.isMigrated.Store(true)
 	logger.Info("database migrated")
 	if !b.hasJobs() {
-		return nil
+		return
 	}
-	return jobs.Worker{
+	worker := jobs.Worker{
 		Queue: b.queue, Timing: jobs.DefaultTiming, Logger: logger, Registerer: registerer,
 		Logos: b.logos, Support: b.support,
-	}.Run(ctx)
+	}
+	if err := worker.Run(ctx); err != nil {
+		logger.Error("jobs did not start", "error", err)
+	}
 }
 
 func (b *backends) close() error {

@@ -1,6 +1,7 @@
 package app_test
 
 import (
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -89,6 +90,21 @@ func TestShutdownClosesSocketsWithTheRestartCode(t *testing.T) {
 
 	_, _, err := socket.ReadMessage()
 	assert.True(t, websocket.IsCloseError(err, websocket.CloseServiceRestart), err)
+}
+
+func TestShutdownAbandonsJobsOnAnUnresponsiveRedis(t *testing.T) {
+	// The kernel completes the connections to a listener that never accepts one.
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = listener.Close() })
+	settings, _ := newFullSettings(t)
+	settings.RedisURL = "redis://" + listener.Addr().String() + "?read_timeout=8s"
+	server := startMigratedServer(t, settings)
+
+	server.signalStop()
+
+	server.waitForLog(t, "jobs did not stop")
+	assert.NoError(t, server.waitForExit())
 }
 
 func TestMetricsAreOnlyOnTheirOwnListener(t *testing.T) {

@@ -19,7 +19,6 @@ const (
 	transferTimeout = 2 * time.Minute
 	idleTimeout     = 2 * time.Minute
 	maxHeaderBytes  = 32 << 10
-	drainTimeout    = 10 * time.Second
 )
 
 // Listeners holds the bound ports. Metrics is nil without METRICS_ADDR.
@@ -64,10 +63,8 @@ func serveUntilClosed(server *http.Server, listener net.Listener) error {
 }
 
 // drainConnections closes the sockets first, because http.Server.Shutdown
-// ignores hijacked connections. What remains after drainTimeout is disconnected.
-func drainConnections(socketRelay *relay.Relay, servers []*http.Server, logger *slog.Logger) {
-	ctx, cancel := context.WithTimeout(context.Background(), drainTimeout)
-	defer cancel()
+// ignores hijacked connections. What remains when ctx ends is disconnected.
+func drainConnections(ctx context.Context, socketRelay *relay.Relay, servers []*http.Server, logger *slog.Logger) {
 	errs := []error{socketRelay.Shutdown(ctx)}
 	for _, server := range servers {
 		errs = append(errs, server.Shutdown(ctx), server.Close())

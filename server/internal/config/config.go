@@ -15,8 +15,8 @@ import (
 type Config struct {
 	HTTPAddr             string         `env:"HTTP_ADDR" envDefault:":8080"`
 	MetricsAddr          string         `env:"METRICS_ADDR"`
-	PublicURL            string         `env:"PUBLIC_URL,notEmpty"`
-	TokenSigningKey      string         `env:"TOKEN_SIGNING_KEY,notEmpty"`
+	PublicURL            string         `env:"PUBLIC_URL"`
+	TokenSigningKey      string         `env:"TOKEN_SIGNING_KEY"`
 	LogLevel             slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	TrustedProxies       []TrustedProxy `env:"TRUSTED_PROXIES"`
 	MaxSocketsPerAddress int            `env:"MAX_SOCKETS_PER_ADDRESS" envDefault:"2000"`
@@ -86,8 +86,8 @@ func (p *TrustedProxy) UnmarshalText(text []byte) error {
 	return p.Prefix.UnmarshalText([]byte(value))
 }
 
-// Load parses environment and reports every invalid variable. Its errors quote
-// no value that can hold a secret.
+// Load reports every variable that does not parse, or else every invalid one.
+// Its errors quote no value that can hold a secret.
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
 	if err != nil {

@@ -100,3 +100,10 @@ func TestErrorsQuoteNoSecret(t *testing.T) {
 	require.Error(t, err)
 	assert.NotContains(t, err.Error(), "top-secret")
 }
+
+func TestMissingKeyIsReportedWithTheOtherErrors(t *testing.T) {
+	_, err := config.Load(map[string]string{"REDIS_URL": "redis"})
+
+	assert.ErrorContains(t, err, "TOKEN_SIGNING_KEY has 0 bytes")
+	assert.ErrorContains(t, err, "REDIS_URL")
+}

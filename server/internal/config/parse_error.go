@@ -4,7 +4,6 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
-	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -27,9 +26,8 @@ func describeParseErrors(err error) error {
 
 func findVariableName(structType reflect.Type, fieldName string) string {
 	for field := range structType.Fields() {
-		variableName, _, _ := strings.Cut(field.Tag.Get("env"), ",")
 		if field.Name == fieldName {
-			return variableName
+			return field.Tag.Get("env")
 		}
 		if field.Type.Kind() == reflect.Struct {
 			if nestedName := findVariableName(field.Type, fieldName); nestedName != "" {
