@@ -6,10 +6,15 @@ import { camera } from './camera';
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
+// The library's iOS component, without the lazy import that Jest cannot run.
 jest.mock('react-native-camera-kit', () => ({
-  Camera: 'Camera',
+  Camera: jest.requireActual('react-native-camera-kit/src/Camera.ios').default,
   CameraType: { Back: 'back' },
 }));
+jest.mock(
+  'react-native-camera-kit/src/specs/NativeCameraKitModule',
+  () => ({}),
+);
 
 test.each([
   ['granted', 'granted'],
@@ -31,6 +36,12 @@ test.each([
   await camera.requestPermission();
 
   expect(request).toHaveBeenLastCalledWith(permissionName);
+});
+
+test('camera-kit can assign its defaults despite frozen props', () => {
+  render(<camera.QrScanner onScan={jest.fn()} />);
+
+  expect(screen.root).toHaveProp('zoom', -1);
 });
 
 test('passes on the text of a scanned code', () => {

@@ -27,6 +27,9 @@ const getPermissionName = () =>
 const QrScanner = ({ style, onScan }: QrScannerProps) => (
   <Suspense>
     <Camera
+      // camera-kit assigns to its props, which throws where React freezes them,
+      // as in a debug build. With a ref prop, React passes it a copy.
+      ref={null}
       style={style}
       cameraType={CameraType.Back}
       resizeMode="cover"
