@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { OverlayProvider, TapFeedbackProvider } from './components/Common';
 import { ErrorBoundary } from './components/ErrorBoundary/ErrorBoundary';
 import { EntitlementSync } from './components/Upgrade/EntitlementSync';
@@ -6,6 +6,7 @@ import { ThemeProvider } from './context/ThemeContext';
 import { useHaptics } from './hooks/useHaptics';
 import { useIncomingJoinLink } from './hooks/useIncomingJoinLink';
 import { useAppSelector } from './hooks/useRedux';
+import { useServices } from './hooks/useServices';
 import { JoinLinkOpener } from './navigation/JoinLinkOpener';
 import { Root } from './navigation/Root';
 
@@ -15,6 +16,9 @@ export const AppShell = () => {
   const playHaptic = useHaptics();
   const playTapHaptic = useCallback(() => playHaptic('tap'), [playHaptic]);
   const { link, clearLink } = useIncomingJoinLink();
+  const { screen } = useServices();
+
+  useEffect(() => screen.setAppearance(appearance), [appearance, screen]);
 
   return (
     <ThemeProvider appearance={appearance}>

@@ -9,13 +9,18 @@ const acquireLock = (locks: Set<symbol>): Unsubscribe => {
 export const createFakeScreen = () => {
   const wakeLocks = new Set<symbol>();
   const stageModeLocks = new Set<symbol>();
+  let currentAppearance = 'system';
 
   const service: ScreenService = {
+    setAppearance: appearance => {
+      currentAppearance = appearance;
+    },
     keepAwake: () => acquireLock(wakeLocks),
     enterStageMode: () => acquireLock(stageModeLocks),
   };
   return {
     ...service,
+    getAppearance: () => currentAppearance,
     isKeptAwake: () => wakeLocks.size > 0,
     isInStageMode: () => stageModeLocks.size > 0,
   };

@@ -54,6 +54,8 @@ export type FeedbackService = {
 
 /** Each method returns the function that undoes it. */
 export type ScreenService = {
+  /** Themes what the system draws for the app, such as pickers and web views. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
   keepAwake(): Unsubscribe;
   /** Allows landscape and hides Android's navigation bar. */
   enterStageMode(): Unsubscribe;

@@ -56,6 +56,13 @@ test('the dark appearance applies at once', async () => {
   });
 });
 
+test('the appearance also applies to native controls', async () => {
+  const device = await openSettings();
+  await device.press('Appearance');
+  await device.press('Dark', 'radio');
+  expect(device.services.screen.getAppearance()).toBe('dark');
+});
+
 test('links can be set to open in the browser', async () => {
   const device = await openSettings();
   await device.press('Open links in');

@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
-import { Platform } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import Orientation from 'react-native-orientation-locker';
 import { createScreenService } from './screen';
@@ -57,6 +57,25 @@ test('a phone rotates only in stage mode', () => {
   expect(orientation).toBe('portrait');
 });
 
+test('a new Android activity is locked to portrait', () => {
+  createScreenService();
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+  orientation = 'any';
+
+  emitState('active');
+
+  expect(orientation).toBe('portrait');
+});
+
+test('a stage still rotates after a return to the foreground', () => {
+  createScreenService().enterStageMode();
+  const [, emitState] = AppState.addEventListener.mock.lastCall;
+
+  emitState('active');
+
+  expect(orientation).toBe('any');
+});
+
 test('a tablet is never locked', () => {
   DeviceInfo.isTablet.mockReturnValue(true);
 
@@ -88,3 +107,14 @@ test.each([
     expect(NavigationBar.setHidden.mock.calls).toEqual(expected);
   },
 );
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the appearance %s sets the color scheme %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createScreenService().setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
+});

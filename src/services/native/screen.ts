@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { NavigationBar } from 'expo-navigation-bar';
-import { Platform } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import Orientation from 'react-native-orientation-locker';
 import type { ScreenService } from '../types';
@@ -32,8 +32,17 @@ export const createScreenService = (): ScreenService => {
   // Two stage views overlap while one screen replaces the other.
   const stageHolders = new Set<symbol>();
   setRotationAllowed(false);
+  // Android can start a new activity, with no lock, under the running bundle.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') setRotationAllowed(stageHolders.size > 0);
+  });
 
   return {
+    setAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
+
     keepAwake() {
       const tag = `wingcue-${nextTagId++}`;
       activateKeepAwakeAsync(tag).catch(warnOfKeepAwakeFailure);
