@@ -22,6 +22,9 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a swipe anywhere goes back, which a slipped tap could trigger.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
+
 // An edge swipe must not take a stage off the air.
 const stageOptions = {
   gestureEnabled: false,
@@ -30,7 +33,7 @@ const stageOptions = {
 } as const;
 
 export const AppNavigator = () => (
-  <Stack.Navigator screenOptions={{ headerShown: false }}>
+  <Stack.Navigator screenOptions={screenOptions}>
     <Stack.Screen name="Home" component={HomeScreen} />
     <Stack.Screen name="CreateSession" component={CreateSessionScreen} />
     <Stack.Screen name="Join" component={JoinScreen} />
