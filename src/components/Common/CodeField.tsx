@@ -1,10 +1,16 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import type { Theme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { createInputStyles } from './inputStyles';
 import { useTextInput, type ControlledInputProps } from './useTextInput';
+
+// Latin keys with no composing text, which a normalized `value` would corrupt.
+const CODE_KEYBOARD_TYPE = Platform.select({
+  android: 'visible-password',
+  ios: 'ascii-capable',
+} as const);
 
 type CodeFieldProps = FieldProps & ControlledInputProps & { cellCount: number };
 
@@ -59,6 +65,7 @@ export const CodeField = ({
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
+          keyboardType={CODE_KEYBOARD_TYPE}
           caretHidden
           {...inputProps}
           style={styles.input}

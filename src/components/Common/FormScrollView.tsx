@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -29,23 +29,27 @@ export const FormScrollView = ({
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
 
-  useEffect(() => {
-    const revealInput = (inputTop: number, inputHeight: number) => {
-      const { offset, height } = viewport.current;
-      const minOffset = inputTop + inputHeight + INPUT_CLEARANCE - height;
-      if (minOffset > offset)
-        scrollViewRef.current?.scrollTo({ y: Math.min(minOffset, inputTop) });
-    };
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (!contentRef.current) return;
-      // measureLayout does not call back for an input outside this view.
-      TextInput.State.currentlyFocusedInput()?.measureLayout(
-        contentRef.current,
-        (_left, top, _width, height) => revealInput(top, height),
-      );
-    });
-    return () => subscription.remove();
+  const revealFocusedInput = useCallback(() => {
+    if (!contentRef.current) return;
+    // measureLayout does not call back for an input outside this view.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, inputTop, _width, inputHeight) => {
+        const { offset, height } = viewport.current;
+        const minOffset = inputTop + inputHeight + INPUT_CLEARANCE - height;
+        if (minOffset > offset)
+          scrollViewRef.current?.scrollTo({ y: Math.min(minOffset, inputTop) });
+      },
+    );
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedInput,
+    );
+    return () => subscription.remove();
+  }, [revealFocusedInput]);
 
   return (
     <ScrollView
@@ -60,6 +64,8 @@ export const FormScrollView = ({
       }}
       onLayout={event => {
         viewport.current.height = event.nativeEvent.layout.height;
+        // iOS shrinks this view before keyboardDidShow, and Android after it.
+        if (Keyboard.isVisible()) revealFocusedInput();
       }}
     >
       <View

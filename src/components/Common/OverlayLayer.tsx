@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   Easing,
-  KeyboardAvoidingView,
   Pressable,
   StyleSheet,
   View,
@@ -69,7 +68,11 @@ export const OverlayLayer = ({
       collapsable={false}
       style={StyleSheet.absoluteFill}
     >
-      <Animated.View aria-hidden style={[styles.scrim, { opacity: progress }]}>
+      {/* As tall as the window, so that it continues behind the keyboard. */}
+      <Animated.View
+        aria-hidden
+        style={[styles.scrim, { height, opacity: progress }]}
+      >
         <Pressable
           testID="overlay-scrim"
           tabIndex={-1}
@@ -77,9 +80,7 @@ export const OverlayLayer = ({
           style={styles.fill}
         />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
+      <View
         style={[
           styles.frame,
           styles[`${placement}Frame`],
@@ -103,7 +104,7 @@ export const OverlayLayer = ({
         >
           {children}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </View>
   );
 };
@@ -114,7 +115,6 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }: Theme) =>
     scrim: {
       position: 'absolute',
       width: '100%',
-      height: '100%',
       backgroundColor: colors.scrim,
     },
     frame: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },

@@ -1,5 +1,6 @@
 import { createContext, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReduceMotion } from '../../hooks/useReduceMotion';
 import { OverlayLayer, type OverlayContent } from './OverlayLayer';
 import { ToastHost } from './Toast';
@@ -21,6 +22,7 @@ type OverlayProviderProps = { children: ReactNode };
 export const OverlayProvider = ({ children }: OverlayProviderProps) => {
   const [layers, setLayers] = useState(() => new Map<string, OverlayContent>());
   const isAnimated = !useReduceMotion();
+  const insets = useSafeAreaInsets();
 
   const host = useMemo<OverlayHost>(
     () => ({
@@ -45,18 +47,33 @@ export const OverlayProvider = ({ children }: OverlayProviderProps) => {
         >
           {children}
         </View>
-        {[...layers].map(([id, content], index) => (
-          <OverlayLayer
-            key={id}
-            {...content}
-            isCovered={index < layers.size - 1}
-            isAnimated={isAnimated}
-          />
-        ))}
+        {/* Always mounted: it would miss a keyboard that is already open. */}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.layers}
+        >
+          {layers.size > 0 && (
+            <View style={styles.fill}>
+              {[...layers].map(([id, content], index) => (
+                <OverlayLayer
+                  key={id}
+                  {...content}
+                  isCovered={index < layers.size - 1}
+                  isAnimated={isAnimated}
+                />
+              ))}
+            </View>
+          )}
+        </KeyboardAvoidingView>
         <ToastHost isAnimated={isAnimated} />
       </View>
     </OverlayHostContext>
   );
 };
 
-const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  layers: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -33,3 +33,4 @@ export { useIsTextFieldFocused } from './textFocus';
 export { TextPrompt } from './TextPrompt';
 export { showToast } from './Toast';
 export { TapFeedbackProvider, Touchable } from './Touchable';
+export { useBlurOnKeyboardHide } from './useBlurOnKeyboardHide';

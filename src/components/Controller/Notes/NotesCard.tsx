@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useRedux';
 import { useShownNote } from '../../../hooks/useShownNote';
 import { selectIsOnline } from '../../../redux/session/selectors';
 import { setNoteDraft } from '../../../redux/slices/sessionSlice';
-import { Card, TextField } from '../../Common';
+import { Card, TextField, useBlurOnKeyboardHide } from '../../Common';
 import { NoteReceipt } from '../../Devices/NoteReceipt';
 import { RowButton } from '../RowButton';
 import { AutoHideButton } from './AutoHideButton';
@@ -26,6 +26,7 @@ export const NotesCard = () => {
   const shownNote = useShownNote();
   const draft = useAppSelector(root => root.session.noteDraft);
   const note = parseNote(draft);
+  const inputRef = useBlurOnKeyboardHide();
 
   const showText = (text: string) => {
     // Also blurs the field, which gives a pedal's keys back to the page.
@@ -36,6 +37,7 @@ export const NotesCard = () => {
   return (
     <Card overline="Notes" headerRight={<NoteReceipt />}>
       <TextField
+        ref={inputRef}
         label="Note"
         hideLabel
         placeholder="Type a note"
