@@ -31,6 +31,7 @@
     </intent>
   </queries>
 
+  <!-- The app is in English: a mirrored layout would reverse the cells of a code. -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -38,13 +39,17 @@
     android:enableOnBackInvokedCallback="false"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
-    android:supportsRtl="true"
-    android:theme="@style/AppTheme">
+    android:supportsRtl="false"
+    android:theme="@style/AppTheme"
+    tools:replace="android:allowBackup,android:supportsRtl">
 
-    <!-- Connecting a Bluetooth pedal changes keyboard and navigation. -->
+    <!--
+      Any change outside configChanges restarts the activity, which leaves the session.
+      A Bluetooth pedal changes keyboard and navigation; a monitor, touchscreen and colorMode.
+    -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|navigation|touchscreen|colorMode|fontScale|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
       android:exported="true"
       android:launchMode="singleTask"
       android:theme="@style/Theme.App.SplashScreen"
