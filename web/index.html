@@ -21,7 +21,7 @@
     <div id="screen"></div>
     <audio id="chime" src="asset:chime.wav" preload="none"></audio>
 
-    <!-- Icons from Lucide (ISC licence). -->
+    <!-- Icons from Lucide (ISC licence). Safari 12.0 needs the xlink prefix. -->
     <svg class="sprite" aria-hidden="true">
       <path
         id="icon-monitor"
@@ -91,12 +91,14 @@
           data-testid="continue-in-browser"
         >
           <svg class="icon" viewBox="0 0 24 24">
-            <use href="#icon-monitor" />
+            <use xlink:href="#icon-monitor" />
           </svg>
           Continue in browser
         </button>
         <a class="button secondary" data-part="open-app">
-          <svg class="icon" viewBox="0 0 24 24"><use href="#icon-phone" /></svg>
+          <svg class="icon" viewBox="0 0 24 24">
+            <use xlink:href="#icon-phone" />
+          </svg>
           Open in app
         </a>
         <p class="caption centered" data-part="explanation"></p>
@@ -128,7 +130,9 @@
           data-testid="join-error"
           hidden
         >
-          <svg class="icon" viewBox="0 0 24 24"><use href="#icon-alert" /></svg>
+          <svg class="icon" viewBox="0 0 24 24">
+            <use xlink:href="#icon-alert" />
+          </svg>
           <div>
             <strong data-part="title"></strong>
             <p data-part="message"></p>
@@ -192,7 +196,7 @@
         <button class="button primary" data-part="retry">Try again</button>
         <button class="button secondary" data-part="fullscreen">
           <svg class="icon" viewBox="0 0 24 24">
-            <use href="#icon-fullscreen" />
+            <use xlink:href="#icon-fullscreen" />
           </svg>
           <span data-part="label"></span>
         </button>
@@ -207,25 +211,25 @@
           <div class="toolbar" data-part="toolbar">
             <button class="tool" data-part="fullscreen">
               <svg class="icon" viewBox="0 0 24 24">
-                <use href="#icon-fullscreen" />
+                <use xlink:href="#icon-fullscreen" />
               </svg>
               <span data-part="label"></span>
             </button>
             <button class="tool" role="switch" data-part="chime">
               <svg class="icon" viewBox="0 0 24 24">
-                <use href="#icon-bell" />
+                <use xlink:href="#icon-bell" />
               </svg>
               Chime
             </button>
             <button class="tool" role="switch" data-part="vibration">
               <svg class="icon" viewBox="0 0 24 24">
-                <use href="#icon-vibrate" />
+                <use xlink:href="#icon-vibrate" />
               </svg>
               Vibrate
             </button>
             <button class="tool" data-part="leave">
               <svg class="icon" viewBox="0 0 24 24">
-                <use href="#icon-leave" />
+                <use xlink:href="#icon-leave" />
               </svg>
               Leave
             </button>

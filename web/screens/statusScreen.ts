@@ -32,10 +32,9 @@ export const showStatusScreen = (
     getPart(card, 'notice').dataset.testid = notice ? 'join-error' : 'joining';
     const pendingTone = notice ? 'warning' : 'neutral';
     getPart(card, 'tile').dataset.tone = hasStopped ? 'error' : pendingTone;
-    getPart(card, 'icon').setAttribute(
-      'href',
-      hasStopped ? '#icon-alert' : '#icon-hourglass',
-    );
+    getPart<SVGUseElement>(card, 'icon').href.baseVal = hasStopped
+      ? '#icon-alert'
+      : '#icon-hourglass';
     retryButton.hidden = !hasStopped;
     if (hasStopped) fullscreenButton.hidden = true;
   };
