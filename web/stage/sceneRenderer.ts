@@ -1,3 +1,4 @@
+import { getLogoUrl } from '../../src/api/logoUrl';
 import { isDeepEqual } from '../../src/domain/json';
 import type {
   DigitRun,
@@ -64,7 +65,7 @@ const updateNode = (
       break;
     }
     case 'logo': {
-      const url = `/v1/logos/${element.logoId}`;
+      const url = getLogoUrl(location.origin, element.logoId);
       node.onerror = () => onLogoError(element.logoId);
       node.setAttribute('alt', 'Event logo');
       if (node.getAttribute('src') !== url) node.setAttribute('src', url);
