@@ -10,6 +10,7 @@ describe('start times', () => {
     ['am and pm', '11:40 AM - A\n12:00 PM - B\n12:40 p.m. - C'],
     ['noon with no pm', '12:30 A\n12:50 B\n1:30 C'],
     ['midnight', '23:30 A\n23:50 B\n0:30 C'],
+    ['“at”', 'A at 9:00\nB at 9:20\nC at 10:00'],
     ['French times', '9h00 A\n9h20 B\n10h C'],
     [
       'dates',
@@ -36,6 +37,9 @@ describe('titles', () => {
     ['Keynote - 10:00 - Guest', 'Keynote - Guest'],
     ['Total Eclipse - 10 min', 'Total Eclipse'],
     ['Keynote (10 min) - Main hall', 'Keynote - Main hall'],
+    ['Keynote (10 min) with guests', 'Keynote with guests'],
+    ['Music ca. 1900 - 10 min', 'Music ca. 1900'],
+    ['"10,000 Reasons",10', '10,000 Reasons'],
     ['<b>=SUM(A1)</b>;10', '<b>=SUM(A1)</b>'],
     ['終わり 🎤\t１０', '終わり 🎤'],
   ])('keeps the title in %j', (text, title) => {
@@ -56,6 +60,9 @@ describe('titles', () => {
       'Psalm 23',
       '1979',
       'Hits of the 90s',
+      '10,000 Reasons',
+      'Blink-182',
+      'Python in 10 minutes',
       'Help - 1965',
       '5 Seconds of Summer',
     ];
@@ -64,12 +71,29 @@ describe('titles', () => {
     );
   });
 
-  test('keeps a first row that only lacks a duration', () => {
-    expect(readMinutes('Walk-in music,\nWelcome,5\nTalk,20')[0]).toEqual([
-      'Walk-in music',
-      null,
+  test('keeps decades in a list that is mostly decades', () => {
+    expect(readMinutes('Hits of the 80s\nBack to the 90s')).toEqual([
+      ['Hits of the 80s', null],
+      ['Back to the 90s', null],
     ]);
   });
+
+  test('keeps a last segment called “End” that has a duration', () => {
+    expect(readMinutes('Start,Title,Min\n9:00,A,5\n9:05,End,5')[1]).toEqual([
+      'End',
+      5,
+    ]);
+  });
+
+  test.each(['Walk-in music', 'Song'])(
+    'keeps a first row %j that only lacks a duration',
+    title => {
+      expect(readMinutes(`${title},\nWelcome,5\nTalk,20`)[0]).toEqual([
+        title,
+        null,
+      ]);
+    },
+  );
 
   test('keeps a verse as a title if the line ends in a dash', () => {
     expect(readMinutes('Welcome - 5 min\nJohn 3:16 -')[1]).toEqual([
@@ -97,8 +121,19 @@ test.each([
   expect(readMinutes(`Title,Start,End\nA,${times}`)).toEqual([['A', minutes]]);
 });
 
-test('reads a decimal comma in a list', () => {
-  expect(readMinutes('Welcome - 7,5')).toEqual([['Welcome', 7.5]]);
+test.each([
+  'Welcome - 7,5',
+  'Title,Duration\nWelcome,7,5',
+  'Title,Duration,Speaker\nWelcome,7,5,Host',
+  'Welcome, 7,5 min\nTalk, 20 min',
+  '7,5,Welcome\n20,Talk',
+])('reads the decimal comma in %j', text => {
+  expect(readMinutes(text)[0]).toEqual(['Welcome', 7.5]);
+});
+
+test('reads short durations under an “m:ss” heading as seconds', () => {
+  const text = 'Title,Duration (m:ss)\nA,0:30\nB,0:45\nC,1:00';
+  expect(readMinutes(text)[0]).toEqual(['A', 0.5]);
 });
 
 test('reads song lengths that happen to rise as durations', () => {

@@ -20,6 +20,20 @@ describe('one rundown, written in different ways', () => {
       'a byte order mark and CRLF',
       '\uFEFFTitle,Duration\r\nWelcome,5\r\nKeynote,45\r\nBreak,15\r\n',
     ],
+    [
+      'Markdown bold',
+      '| **Welcome** | 5 |\n| Keynote | 45 |\n| Break | 15 |\n| **Total** | **65** |',
+    ],
+    ['estimates', 'Welcome ~5 min\nKeynote (approx. 45 min)\nBreak - ca. 15'],
+    ['hyphens with no spaces', 'Welcome-5\nKeynote-45\nBreak- 15'],
+    [
+      'units in other languages',
+      'Welcome;5 minuti\nKeynote;45分\nBreak;15 минут',
+    ],
+    [
+      'start times and an “End” row',
+      '9:00 Welcome\n9:05 Keynote\n9:50 Break\n10:05 End',
+    ],
     ['a code fence', '```csv\nWelcome,5\nKeynote,45\nBreak,15\n```'],
     ['a delimiter hint', 'sep=;\nWelcome;5\nKeynote;45\nBreak;15'],
     ['quoted cells', '"Welcome","5"\n"Keynote", "45"\n"Break","15"'],

@@ -44,12 +44,16 @@ const classifyBeforeTitles = (times: TimeOfDay[], isDaytime: boolean) => {
 };
 
 const classifyAfterTitles = (times: TimeOfDay[], isDaytime: boolean) => {
-  if (getStepShare(times, 1, SHORT_STEP_MS) < 0.75) return 'duration';
-  if (isDaytime && isOffGrid(times, HOUR_MS)) {
+  const isLikeTimetable = isDaytime && isOffGrid(times, HOUR_MS);
+  const hasShortSteps = getStepShare(times, 1, SHORT_STEP_MS) >= 0.75;
+  if (isLikeTimetable && hasShortSteps) {
     return times.length > 2 ? 'start' : 'ambiguous';
   }
+  const isRising =
+    hasShortSteps ||
+    (isLikeTimetable && getStepShare(times, 1, LONG_STEP_MS) === 1);
   // Song lengths can happen to rise, but are seldom round numbers.
-  return times.length > 2 && !isOffGrid(times, 5 * MINUTE_MS)
+  return isRising && times.length > 2 && !isOffGrid(times, 5 * MINUTE_MS)
     ? 'ambiguous'
     : 'duration';
 };
@@ -86,6 +90,12 @@ export const areEndTimes = (startCells: string[], endCells: string[]) => {
     getStepShare(pairs.flat(), 0, LONG_STEP_MS) >= 0.75
   );
 };
+
+/** "0:05", "0:45" and "1:00" are a spreadsheet's "h:mm" as often as "m:ss". */
+export const mayBeHoursAndMinutes = (values: string[]) =>
+  values.length > 2 &&
+  values.every(value => /^0?[0-2]:[0-5][05]$/.test(value)) &&
+  values.filter(value => /^0+:/.test(value)).length > values.length / 2;
 
 /** Whether durations such as "0:30" match the start times only as "h:mm". */
 export const areHoursAndMinutes = (

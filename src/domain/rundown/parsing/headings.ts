@@ -22,7 +22,7 @@ const HEADING_PATTERNS: [HeadingRole, RegExp][] = [
   ],
   [
     'duration',
-    /^((planned|est|estimated|segment|total) )?(duration|dur|length|run ?time|running time)( in)?( \w+)?$|^(planned|allotted|mins?|minutes|secs?|seconds|hours|dauer|minuten|durée|duree|duración|duracion|durata|duur)$|^time (in )?(mins?|minutes|secs?|seconds)$/,
+    /^((planned|est|estimated|segment|total) )?(duration|dur|length|run ?time|running time)( in)?( \w+)?$|^(planned|allotted|mins?|minutes|secs?|seconds|hours|dauer|minuten|durée|duree|duración|duracion|durata|duur|duração|längd|varighet|kesto|czas trwania|how long)$|^time (allowed|allotted|allocated|limit|(in )?(mins?|minutes|secs?|seconds))$/,
   ],
   [
     'start',
@@ -32,18 +32,21 @@ const HEADING_PATTERNS: [HeadingRole, RegExp][] = [
     'end',
     /^((planned|scheduled|time) )?(end|ends|finish|stop|until|to)( ?(time|at))?$|^(ende|bis|fin)$/,
   ],
-  ['time', /^(times?|timings?|when|time ?slot|zeit|temps|tiempo|tijd)$/],
+  [
+    'time',
+    /^(times?|timings?|when|time ?slot|zeit|temps|tiempo|tijd|tid|czas|時間)$/,
+  ],
   [
     'title',
-    /^((segment|session|item|song|talk|event|cue) )?title$|^(segment|session|item|song|talk|event|cue) name$|^(titel|titre|título|titulo|titolo)$/,
+    /^((segment|session|item|song|talk|event|cue) )?title$|^(segment|session|item|song|talk|event|cue) name$|^(titel|titre|título|titulo|titolo|tytuł)$/,
   ],
   [
     'label',
-    /^(segments?|sessions?|(agenda |programme |program )?items?|songs?|topics?|activity|talk|event|what|subject|element|scene|act|piece|track|cue|name|description|agenda|programm?e?|programmpunkt|thema)$/,
+    /^(segments?|sessions?|(agenda |programme |program )?items?|songs?|topics?|activity|talk|event|what|subject|element|scene|act|piece|track|cue|name|description|agenda|programm?e?|programm?punkt|thema|項目)$/,
   ],
   [
     'other',
-    /^(#|no|nr|number|id|order|speakers?|presenters?|who|lead|leader|host|owner|artist|notes?|comments?|details|room|location|stage|date|day|type|key|bpm|tempo|capo|year|actual|started|ended|difference)( \w+)?$/,
+    /^(#|no|nr|number|id|order|speakers?|presenters?|who|lead|leader|host|owner|artist|notes?|comments?|details|room|location|stage|date|day|type|key|bpm|tempo|capo|hymn|ccli|marks|points|capacity|seats|year|actual|started|ended|difference)( \w+)?$/,
   ],
 ];
 
@@ -55,7 +58,7 @@ const normalizeHeading = (cell: string) =>
 export const readDurationUnit = (heading: string): DurationUnit | undefined => {
   const text = normalizeHeading(heading).replace(/_/g, ' ');
   if (/\bh+:mm?\b/.test(text)) return 'hoursAndMinutes';
-  if (/\bmm?:ss?\b/.test(text)) return undefined;
+  if (/\bmm?:ss?\b/.test(text)) return 'minutesAndSeconds';
   if (/\b(m|mins?|minute[sn]?)\b/.test(text)) return 'minutes';
   if (/\b(s|secs?|seconds?)\b/.test(text)) return 'seconds';
   return /\b(h|hrs?|hours?)\b/.test(text) ? 'hours' : undefined;
@@ -68,9 +71,10 @@ export const readHeadingRole = (cell: string): HeadingRole | undefined => {
     .replace(/[\s_.:*/-]+/g, ' ')
     .trim();
   const role = HEADING_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0];
+  if (role !== 'time') return role;
+  // Times of day are also written as "h:mm".
   const unit = readDurationUnit(cell);
-  const namesUnit = unit !== undefined && unit !== 'hoursAndMinutes';
-  return role === 'time' && namesUnit ? 'duration' : role;
+  return unit === undefined || unit === 'hoursAndMinutes' ? role : 'duration';
 };
 
 /** Two known headings, or a known one for times beside an unknown one. */

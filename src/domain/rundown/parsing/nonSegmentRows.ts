@@ -11,6 +11,9 @@ const DOCUMENT_NAME =
 const EVENT_NAME =
   /\b(conference|summit|service|concert|festival|gala|20\d\d|(mon|tues|wednes|thurs|fri|satur|sun)day)\b(?! [a-z])/i;
 
+/** The header of a column of titles. Above rows with times, it is a segment. */
+const TITLE_HEADING = /^(song|segment|item|session|topic)$/i;
+
 /** "Total" alone or with its time, but not a title such as "Sum 41 - 5 min". */
 export const isTotalRow = (row: Row) => {
   const label = getFilledCells(row).find(cell => !isTimeText(cell)) ?? '';
@@ -37,7 +40,7 @@ const isTitleRow = (row: Row, rowsBelow: Row[]) => {
   const role = readHeadingRole(text);
   if (
     role === 'title' ||
-    /^#+ |:$|^(songs?|segments?|items?|sessions?|topics?)$/i.test(text) ||
+    /^#+ |:$|^(song|segment|item|session|topic)s$/i.test(text) ||
     isHeader(row.text.split(/ [-–—] | {2,}/)) ||
     rowsBelow.every(isListItem)
   ) {
@@ -46,7 +49,9 @@ const isTitleRow = (row: Row, rowsBelow: Row[]) => {
   const isAboveGap =
     nextRow.number > row.number + 1 &&
     (!secondRow || secondRow.number === nextRow.number + 1);
-  if (!hasTime(nextRow)) return DOCUMENT_NAME.test(text);
+  if (!hasTime(nextRow)) {
+    return DOCUMENT_NAME.test(text) || TITLE_HEADING.test(text);
+  }
   return (
     DOCUMENT_NAME.test(text) ||
     EVENT_NAME.test(text) ||

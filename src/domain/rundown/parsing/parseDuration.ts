@@ -1,17 +1,22 @@
 import { normalizeTypedText } from '../../input/normalize';
 import { fail, succeed, type Result } from '../../result';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
-import { quoteValue } from './quote';
+import { quoteValue } from './quoteValue';
 
-/** How to read a value that names no unit. `hoursAndMinutes` is "h:mm". */
-export type DurationUnit = 'hours' | 'minutes' | 'seconds' | 'hoursAndMinutes';
+/** How to read a value that names no unit. The last two are "h:mm" and "m:ss". */
+export type DurationUnit =
+  'hours' | 'minutes' | 'seconds' | 'hoursAndMinutes' | 'minutesAndSeconds';
 
 const NUMBER = '(\\d+(?:[.,]\\d+)?|[.,]\\d+)';
-const HOURS = '(?:hours?|hrs?|h|std)\\.?';
-const MINUTES = "(?:minut(?:es?|en|os?)|mins?|mn|m|['’′])\\.?";
-const SECONDS = `(?:seconds?|secs?|sek|s|["”]|''|′′)\\.?`;
+const HOURS = '(?:hours?|hrs?|h|std|stunden?|heures?|horas?|or[ae]|時間)\\.?';
+const MINUTES = "(?:minut[a-z]{0,3}|mins?|mn|m|мин(?:уты?)?|分钟?|['’′])\\.?";
+const SECONDS = `(?:se[cgk][ou]nd[a-z]{0,2}|secs?|sek|s|秒|["”]|''|′′)\\.?`;
 const JOINER = ' ?(?:and )?';
 
+/** A planned duration is an estimate anyway, so the prefix changes nothing. */
+export const APPROXIMATION = '(?:~|\\b(?:approx|ca)\\b\\.?) ?';
+
+const LEADING_APPROXIMATION = new RegExp(`^${APPROXIMATION}`);
 const BARE_NUMBER = new RegExp(`^${NUMBER}$`);
 const WITH_UNITS = new RegExp(
   `^(?:${NUMBER} ?${HOURS}${JOINER})?(?:${NUMBER} ?${MINUTES}${JOINER})?(?:${NUMBER} ?${SECONDS})?$`,
@@ -32,6 +37,7 @@ const UNIT_MS: Record<DurationUnit, number> = {
   minutes: MINUTE_MS,
   seconds: SECOND_MS,
   hoursAndMinutes: MINUTE_MS,
+  minutesAndSeconds: MINUTE_MS,
 };
 
 const toNumber = (text = '0') => Number(text.replace(',', '.'));
@@ -64,7 +70,10 @@ const matchDuration = (text: string, unit: DurationUnit): number | null => {
 };
 
 const normalizeDuration = (text: string) =>
-  normalizeTypedText(text).toLowerCase().replace(/\s+/g, ' ');
+  normalizeTypedText(text)
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(LEADING_APPROXIMATION, '');
 
 export const isBareNumber = (text: string) =>
   BARE_NUMBER.test(normalizeDuration(text));
@@ -83,7 +92,9 @@ export const parseDuration = (
   if (durationMs === null || !Number.isFinite(durationMs)) {
     return fail(`${quoteValue(text)} isn’t a duration. Try 12, 12:30 or 1h30.`);
   }
-  if (unit === undefined && AMBIGUOUS_DECIMAL.test(normalizedText)) {
+  const isDecimalExpected =
+    unit === 'hours' || unit === 'minutes' || unit === 'seconds';
+  if (!isDecimalExpected && AMBIGUOUS_DECIMAL.test(normalizedText)) {
     return fail(
       `${quoteValue(text)} can be read in two ways. Use a colon for minutes and seconds, or add “min” to a decimal.`,
     );

@@ -13,7 +13,9 @@ type TimeRange = { start: TimeOfDay; end: TimeOfDay | null };
 
 const HALF_DAY_MS = DAY_MS / 2;
 /** No longer cell is a time, which bounds the work on long text. */
-const MAX_TIME_TEXT_LENGTH = 40;
+export const MAX_TIME_TEXT_LENGTH = 40;
+/** Rules out most text before the slower patterns run. */
+const TIME_OF_DAY_START = /^(?:\d|noon|mid)/i;
 
 const TIME_OF_DAY =
   /^(\d{1,2})(?:[:.h]([0-5]\d)(?:[:.]([0-5]\d))?)?(?:( ?[ap]\.? ?m\.?|[ap])| ?(h|uhr))?$/;
@@ -22,7 +24,7 @@ const DATE_PREFIX = /^\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4},?[ t](?=\d)/;
 const RANGE_SEPARATOR = / ?(?:[-–—→]|\bto\b|\bbis\b) ?/;
 
 const normalizeTime = (text: string) =>
-  normalizeTypedText(text)
+  text
     .toLowerCase()
     .replace(DATE_PREFIX, '')
     .replace(/\b(?:12 )?(?:noon|midday)\b/, '12 pm')
@@ -48,8 +50,9 @@ const matchTimeOfDay = (text: string): TimeOfDay | null => {
 /** Reads "9:00", "09.30", "9h30", "9 am", "9:00 – 9:15" or "9-10am". */
 export const parseTimeRange = (text: string): TimeRange | null => {
   if (text.length > MAX_TIME_TEXT_LENGTH) return null;
-  const normalizedText = normalizeTime(text);
-  const [startText = '', endText, ...rest] = normalizedText
+  const normalizedText = normalizeTypedText(text);
+  if (!TIME_OF_DAY_START.test(normalizedText)) return null;
+  const [startText = '', endText, ...rest] = normalizeTime(normalizedText)
     .replace(/^(\d{1,2})(?=[-–]\d.*m\.?$)/, '$1:00')
     .split(RANGE_SEPARATOR);
   const start = matchTimeOfDay(startText);

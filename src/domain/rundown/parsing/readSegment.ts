@@ -13,7 +13,7 @@ import {
   parseTimeRange,
   type TimeOfDay,
 } from './parseTimeOfDay';
-import { quoteValue } from './quote';
+import { quoteValue } from './quoteValue';
 import { getCell, type Columns, type Row } from './row';
 
 const failTimeOfDay = (text: string) =>
@@ -91,19 +91,24 @@ export const readSegment = (
   });
 };
 
-/** An untitled last row that holds the show's end time or its total. */
+const END_LABEL =
+  /^(?:(?:show |event )?(?:ends?|finish)|end of (?:show|day|event)|ende|fin|)\.?$/i;
+
+/** A last row that holds only the show's end time or its total. */
 export const isClosingRow = (
   row: Row,
   columns: Columns,
   totalDurationMs: number,
 ) => {
-  if (getCell(row, columns.title) !== '' || totalDurationMs === 0) return false;
+  const title = getCell(row, columns.title);
+  if (!END_LABEL.test(title) || totalDurationMs === 0) return false;
   const duration = parseSegmentDuration(
     getCell(row, columns.duration),
     columns.durationUnit,
   );
   if (!duration.ok) return false;
   return duration.value === null
-    ? parseTimeRange(getCell(row, columns.start))?.end === null
-    : duration.value === totalDurationMs;
+    ? parseTimeRange(getCell(row, columns.start))?.end === null &&
+        isBlankField(getCell(row, columns.end))
+    : title === '' && duration.value === totalDurationMs;
 };

@@ -1,79 +1,20 @@
 import { fail, succeed, type Result } from '../../result';
-import { isBlankField } from '../segmentFields';
 import {
   areEndTimes,
   areHoursAndMinutes,
   classifyTimes,
+  mayBeHoursAndMinutes,
 } from './classifyTimes';
-import { readDurationUnit, readHeadingRole } from './headings';
-import { isBareNumber } from './parseDuration';
+import {
+  findTitleColumn,
+  findUnnamedTimeColumns,
+  readColumns,
+  type Column,
+} from './columns';
+import { readDurationUnit } from './headings';
+import { isBareNumber, type DurationUnit } from './parseDuration';
 import { isTimeText } from './parseTimeOfDay';
-import { getCell, type Columns, type Row } from './row';
-
-type Column = {
-  index: number;
-  heading: string;
-  role: ReturnType<typeof readHeadingRole>;
-  /** One per row. */
-  cells: string[];
-  /** The cells that are not blank. */
-  values: string[];
-  timeShare: number;
-};
-
-const MAX_COLUMN_COUNT = 50;
-const HAS_LETTER = /[^\d\s.,:/#()•◦▪·*–—-]/;
-
-const readColumns = (rows: Row[], headings: string[]): Column[] => {
-  const columnCount = Math.max(...rows.map(row => row.cells.length));
-  const length = Math.min(columnCount, MAX_COLUMN_COUNT);
-  return Array.from({ length }, (_, index) => {
-    const heading = headings[index] ?? '';
-    const cells = rows.map(row => (row.error ? '' : getCell(row, index)));
-    const values = cells.filter(cell => !isBlankField(cell));
-    const timeShare = values.filter(isTimeText).length / (values.length || 1);
-    const role = readHeadingRole(heading);
-    return { index, heading, role, cells, values, timeShare };
-  });
-};
-
-/** The first column of text, passing over one that repeats, such as a day. */
-const findTitleColumn = (columns: Column[]) => {
-  const textColumns = columns.filter(
-    ({ values, timeShare }) =>
-      timeShare <= 0.5 &&
-      values.some(value => HAS_LETTER.test(value) && !isTimeText(value)),
-  );
-  const wordColumns = textColumns.filter(({ timeShare }) => timeShare < 0.5);
-  const candidates = wordColumns.length > 0 ? wordColumns : textColumns;
-  return (
-    columns.find(({ role }) => role === 'title') ??
-    candidates.find(({ role }) => role === 'label') ??
-    candidates.find(
-      ({ role, values, cells }) =>
-        role === undefined && new Set(values).size > cells.length / 2,
-    ) ??
-    candidates[0] ??
-    columns.find(({ role }) => role === 'label')
-  );
-};
-
-const isNumbering = ({ values }: Column) =>
-  values.length > 1 &&
-  values.every((value, index) => Number(value) === index + 1);
-
-/** The columns that hold times, although no heading says so. */
-const findUnnamedTimeColumns = (columns: Column[], titleIndex: number) => {
-  const candidates = columns.filter(
-    column =>
-      column.role === undefined &&
-      column.index !== titleIndex &&
-      column.timeShare > 0 &&
-      !(column.index < titleIndex && isNumbering(column)),
-  );
-  const mostlyTimes = candidates.filter(({ timeShare }) => timeShare >= 0.5);
-  return mostlyTimes.length > 0 ? mostlyTimes : candidates;
-};
+import type { Columns, Row } from './row';
 
 /** Such as a "Minutes" column beside a "Seconds" column. */
 const hasSplitDurations = (columns: Column[]) =>
@@ -100,6 +41,26 @@ const chooseDurationColumn = (
         'More than one column could hold the durations. Add a header row that names one “Duration”.',
       )
     : succeed(choices?.[0]);
+};
+
+const resolveDurationUnit = (
+  duration: Column | undefined,
+  start: Column | undefined,
+  end: Column | undefined,
+): Result<DurationUnit | undefined> => {
+  if (!duration) return succeed(undefined);
+  if (
+    start &&
+    areHoursAndMinutes(start.cells, duration.cells, end?.cells ?? [])
+  ) {
+    return succeed('hoursAndMinutes');
+  }
+  const unit = readDurationUnit(duration.heading);
+  return unit === undefined && mayBeHoursAndMinutes(duration.values)
+    ? fail(
+        'These durations could be hours and minutes, or minutes and seconds. Head the column “Duration (h:mm)” or “Duration (m:ss)”, or write units, like 45 min.',
+      )
+    : succeed(unit);
 };
 
 /**
@@ -138,13 +99,15 @@ export const resolveColumns = (
       continue;
     }
     const nextCells = columns[column.index + 1]?.cells ?? [];
-    const isStartExpected =
-      column.index < title || areEndTimes(column.cells, nextCells);
+    const hasEndColumn = areEndTimes(column.cells, nextCells);
     const kind = start
       ? 'duration'
-      : classifyTimes(column.cells, isStartExpected);
-    const hasEnd = kind === 'ambiguous' && areEndTimes(column.cells, nextCells);
-    if (kind === 'start' || hasEnd || (namedDuration && !start)) {
+      : classifyTimes(column.cells, column.index < title || hasEndColumn);
+    if (
+      kind === 'start' ||
+      (kind === 'ambiguous' && hasEndColumn) ||
+      (namedDuration && !start)
+    ) {
       start = column;
     } else if (kind === 'duration') {
       durationCandidates.push(column);
@@ -158,16 +121,12 @@ export const resolveColumns = (
   const choice = chooseDurationColumn(durationCandidates, title);
   if (!choice.ok) return choice;
   const duration = namedDuration ?? choice.value;
-  const isHoursAndMinutes =
-    start &&
-    duration &&
-    areHoursAndMinutes(start.cells, duration.cells, end?.cells ?? []);
+  const durationUnit = resolveDurationUnit(duration, start, end);
+  if (!durationUnit.ok) return durationUnit;
   return succeed({
     title,
     duration: duration?.index,
-    durationUnit: isHoursAndMinutes
-      ? 'hoursAndMinutes'
-      : readDurationUnit(duration?.heading ?? ''),
+    durationUnit: durationUnit.value,
     start: start?.index,
     end: end?.index,
     firstPage: findColumn('firstPage')?.index,

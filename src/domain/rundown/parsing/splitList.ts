@@ -1,28 +1,29 @@
 import { isBareNumber, parseDuration } from './parseDuration';
 import { isTimeText, parseTimeRange } from './parseTimeOfDay';
-import { quoteValue } from './quote';
+import { quoteValue } from './quoteValue';
 import { getCell, type Row } from './row';
 import { splitLine, trimSeparators, type LineTime } from './splitLine';
 
 /** The cell index of the title in the rows that `splitList` returns. */
 export const LIST_TITLE_INDEX = 1;
 
-/** No title ends this way, whereas "John 3:16" and "Hits of the 90s" do. */
+/** Few titles end this way, whereas "John 3:16" and "Roaring 20s" are common. */
 const EXPLICIT_TIME = /(min|minute|sec|hour|hr)s?\.?$|\dh ?\d|[ap]\.?m\.?$/i;
 const AFTER_LAST_SEPARATOR = /^.+(?: [-–—] |: | \()([^()]+)\)?$/;
 const ENDS_IN_UNIT = /(^|[\d ])(mins?|minutes|secs?|hrs?)\.?$/i;
 const MISTYPED_TIME =
   /^(?!\d{4}$)(?:[-~]?\d[\d:.,-]* ?[a-z]{0,3}\??|tb[acd]|\?+)$/i;
 
-const isCertain = (time: LineTime) =>
-  time.isSeparated || EXPLICIT_TIME.test(time.text);
+/** "Python in 10 minutes" may be a whole title, despite its unit. */
+const isCertain = ({ text, rest, isSeparated }: LineTime) =>
+  isSeparated || (EXPLICIT_TIME.test(text) && !/ in$/i.test(rest));
 
 const isClockTime = (time: LineTime | undefined) =>
   time !== undefined && parseTimeRange(time.text) !== null;
 
 /** Spaces that line a number up as a column separate it as a dash does. */
 const readLine = (row: Row, index: number) =>
-  row.cells.length === 1 && / {2}[\d.,]+$/.test(row.text)
+  row.cells.length === 1 && / {2}[\d.,]{1,8}$/.test(row.text)
     ? getCell(row, index).replace(/ (?=[\d.,]+$)/, ' - ')
     : getCell(row, index);
 

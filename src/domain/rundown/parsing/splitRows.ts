@@ -2,8 +2,11 @@ import Papa from 'papaparse';
 import type { Row } from './row';
 
 /** No content, a drawn rule, or the code fence around a chat message's table. */
-const EMPTY_CELL = /^(```\w*)?[\s,;_=*:|–—-]*$/;
+const EMPTY_ROW = /^(```\w*)?[\s,;_=*:|–—-]*$/;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\u200E\u200F\uFEFF]/g;
+const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
+/** Bounds the work on a row. Cells past it are ignored. */
+const MAX_CELL_COUNT = 50;
 
 type CsvRecord = { cells: string[]; error?: string };
 
@@ -34,19 +37,22 @@ const parseRecords = (text: string, delimiter: string): CsvRecord[] => {
 };
 
 const cleanCell = (cell: string) =>
-  cell.replace(ZERO_WIDTH_CHARACTERS, '').replace(/\s+/g, ' ').trim();
+  cell.replace(MARKDOWN_BOLD, '$1').replace(/\s+/g, ' ').trim();
 
 /** `text` must have "\n" line endings. Empty rows are counted but left out. */
 export const splitRows = (text: string, delimiter: string): Row[] => {
   // papaparse takes a quote as an opening one only right after the delimiter.
   const spaceBeforeQuote = new RegExp(`(^|[${delimiter}]) +(?="[^"])`, 'gm');
   const joiner = delimiter === '\t' ? '   ' : delimiter;
-  return parseRecords(text.replace(spaceBeforeQuote, '$1'), delimiter)
+  const csv = text
+    .replace(ZERO_WIDTH_CHARACTERS, '')
+    .replace(spaceBeforeQuote, '$1');
+  return parseRecords(csv, delimiter)
     .map(({ cells, error }, index) => ({
       number: index + 1,
       text: cells.join(joiner).trim(),
-      cells: cells.map(cleanCell),
+      cells: cells.slice(0, MAX_CELL_COUNT).map(cleanCell),
       error,
     }))
-    .filter(row => !row.cells.every(cell => EMPTY_CELL.test(cell)));
+    .filter(row => !EMPTY_ROW.test(row.text));
 };

@@ -11,6 +11,8 @@ const PUNCTUATION_DELIMITERS = [';', '|', ','];
 const SAMPLE_ROW_COUNT = 50;
 /** "Welcome - 7,5" is one line of a list, and not two cells. */
 const DECIMAL_COMMA_ENDING = /( [-–—] |: | \()\d+,\d{1,2}[ a-z.)]*$/;
+/** As in the title "10,000 Reasons". */
+const THOUSANDS_SEPARATOR = /^\d{1,3},\d{3} /;
 
 const countTimedRows = (rows: Row[]) =>
   rows.slice(0, SAMPLE_ROW_COUNT).filter(row => {
@@ -18,7 +20,8 @@ const countTimedRows = (rows: Row[]) =>
     return (
       cells.length > 1 &&
       cells.some(isTimeText) &&
-      !DECIMAL_COMMA_ENDING.test(row.text)
+      !DECIMAL_COMMA_ENDING.test(row.text) &&
+      (!THOUSANDS_SEPARATOR.test(row.text) || cells.slice(1).some(isTimeText))
     );
   }).length;
 
@@ -48,10 +51,10 @@ export const splitTable = (text: string): Row[] => {
   const tableWithHeader = tables.find(rows => findHeaderIndex(rows) >= 0);
   if (tableWithHeader) return tableWithHeader;
 
-  const bestTable = tables.reduce((best, rows) =>
-    countTimedRows(rows) > countTimedRows(best) ? rows : best,
-  );
-  return countTimedRows(bestTable) > countTimedLines(tabbedRows) / 2
-    ? bestTable
+  const best = tables
+    .map(rows => ({ rows, timedRowCount: countTimedRows(rows) }))
+    .reduce((a, b) => (b.timedRowCount > a.timedRowCount ? b : a));
+  return best.timedRowCount > countTimedLines(tabbedRows) / 2
+    ? best.rows
     : tabbedRows;
 };
