@@ -7,6 +7,7 @@ import {
 } from '../../../test/support/rundownState';
 import { showNote } from './noteChanges';
 import { endShow, loadSegment, restartShow } from './progressChanges';
+import { shouldOfferFreshStart } from './sessionChanges';
 import { setLogo } from './stageChanges';
 import { pauseTimer, startTimer } from './timerChanges';
 
@@ -131,6 +132,11 @@ test('ending the show ends the last run and the timer', () => {
       runs: { [welcomeId]: { endedAt: atMinute(5) } },
     },
   });
+});
+
+test('a show that ended 12 hours ago offers a fresh start', () => {
+  const ended = playChanges(live, [5, endShow(welcomeId)]);
+  expect(shouldOfferFreshStart(ended, atMinute(5 + 12 * 60))).toBe(true);
 });
 
 test('restarting the show clears the progress', () => {

@@ -1,33 +1,19 @@
+import {
+  advanceProgress,
+  clearProgress,
+  isCurrentStarted,
+  recordSegmentStart,
+} from '../rundown/progress';
 import { clearNote } from '../session/notes';
-import type {
-  Page,
-  Progress,
-  Segment,
-  SessionChange,
-  SessionState,
-  Timer,
-} from '../session/types';
+import type { Page, Segment, SessionChange, Timer } from '../session/types';
 import { resetTimer } from '../timer/timer';
-import { startTimer } from './timerChanges';
+import { appendStart, startTimer } from './timerChanges';
 
 type SegmentLoad = {
   segmentId: string;
   /** The current segment when the operator opened the confirmation. */
   fromSegmentId: string | null;
   shouldStart: boolean;
-};
-
-/** Ends the current segment's run, and makes `currentSegmentId` current. */
-const advanceProgress = (
-  progress: Progress,
-  currentSegmentId: string | null,
-  now: number,
-): Progress => {
-  const runs = { ...progress.runs };
-  for (const [id, run] of Object.entries(runs)) {
-    if (run.endedAt === null) runs[id] = { ...run, endedAt: now };
-  }
-  return { ...progress, currentSegmentId, runs };
 };
 
 const getSegmentTimer = (timer: Timer, { durationMs }: Segment) =>
@@ -43,9 +29,6 @@ const getSegmentPage = (page: Page, { firstPage, pageTotal }: Segment) =>
     ? page
     : { ...page, current: firstPage ?? 1, total: pageTotal };
 
-const isCurrentStarted = ({ progress }: SessionState) =>
-  progress.runs[progress.currentSegmentId ?? '']?.endedAt === null;
-
 /**
  * If another operator has moved on since `fromSegmentId`, the show is not moved
  * again: at most, the segment that they loaded is started.
@@ -59,7 +42,7 @@ export const loadSegment =
     const { currentSegmentId } = state.progress;
     if (currentSegmentId !== fromSegmentId) {
       const isWaiting =
-        currentSegmentId === segmentId && !isCurrentStarted(state);
+        currentSegmentId === segmentId && !isCurrentStarted(state.progress);
       return shouldStart && isWaiting ? startTimer()(state, now) : {};
     }
 
@@ -69,12 +52,13 @@ export const loadSegment =
       notes: clearNote(state.notes),
       progress: advanceProgress(state.progress, segmentId, now),
     };
-    return shouldStart
-      ? { ...loaded, ...startTimer()({ ...state, ...loaded }, now) }
-      : loaded;
+    return shouldStart ? appendStart(() => loaded)(state, now) : loaded;
   };
 
-/** Does nothing unless `fromSegmentId` is still the current segment. */
+/**
+ * Does nothing unless `fromSegmentId` is still the current segment. If it was
+ * never started, it gets an empty run, or else it would be the next one again.
+ */
 export const endShow =
   (fromSegmentId: string): SessionChange =>
   ({ timer, notes, progress }, now) =>
@@ -82,12 +66,16 @@ export const endShow =
       ? {
           timer: resetTimer(timer),
           notes: clearNote(notes),
-          progress: advanceProgress(progress, null, now),
+          progress: advanceProgress(
+            recordSegmentStart(progress, now),
+            null,
+            now,
+          ),
         }
       : {};
 
 /** For the show after a rehearsal: clears the actual times. */
 export const restartShow = (): SessionChange => state => ({
   timer: resetTimer(state.timer),
-  progress: { ...state.progress, currentSegmentId: null, runs: {} },
+  progress: clearProgress(state.progress),
 });

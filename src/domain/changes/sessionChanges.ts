@@ -1,3 +1,4 @@
+import { clearProgress } from '../rundown/progress';
 import { clearNote } from '../session/notes';
 import type { SessionChange, SessionState } from '../session/types';
 import { HOUR_MS } from '../time';
@@ -23,7 +24,7 @@ export const startFresh = (): SessionChange => state => ({
   page: { ...state.page, current: 1 },
   notes: { ...clearNote(state.notes), text: '' },
   display: { ...state.display, blank: false },
-  progress: { ...state.progress, currentSegmentId: null, runs: {} },
+  progress: clearProgress(state.progress),
 });
 
 /** Whether the last show's leftovers have been unchanged for 12 hours. */
@@ -34,7 +35,8 @@ export const shouldOfferFreshStart = (state: SessionState, now: number) => {
     page.current !== 1 ||
     notes.text !== '' ||
     display.blank ||
-    progress.currentSegmentId !== null;
+    progress.currentSegmentId !== null ||
+    Object.keys(progress.runs).length > 0;
   // A Pro controller renews the `session` section on each rejoin.
   const isStale = Object.entries(sectionVersions).every(
     ([name, { changedAt }]) =>

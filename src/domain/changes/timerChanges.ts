@@ -1,6 +1,6 @@
+import { recordSegmentStart } from '../rundown/progress';
 import type {
   ClockFormat,
-  Progress,
   SessionChange,
   Timer,
   TimerMode,
@@ -12,16 +12,6 @@ const changeTimer =
   (state, now) => ({
     timer: update(rules.resolveTimer(state.timer, now), now),
   });
-
-/** A segment's actual time runs from its first Start. */
-const recordSegmentStart = (progress: Progress, now: number): Progress => {
-  const segmentId = progress.currentSegmentId;
-  if (segmentId === null || progress.runs[segmentId]?.endedAt === null) {
-    return progress;
-  }
-  const run = { startedAt: now, endedAt: null };
-  return { ...progress, runs: { ...progress.runs, [segmentId]: run } };
-};
 
 /** Starting the timer also starts the segment and takes the logo down. */
 const runTimer =
@@ -38,6 +28,14 @@ const runTimer =
   };
 
 export const startTimer = () => runTimer(rules.startTimer);
+
+/** Applies `change` and starts the timer, in one revision. */
+export const appendStart =
+  (change: SessionChange): SessionChange =>
+  (state, now) => {
+    const sections = change(state, now);
+    return { ...sections, ...startTimer()({ ...state, ...sections }, now) };
+  };
 
 export const pauseTimer = () => changeTimer(rules.pauseTimer);
 

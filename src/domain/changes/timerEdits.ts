@@ -5,7 +5,6 @@ import {
   setDuration,
   setTimerMode,
   setTimerOptions,
-  startTimer,
 } from './timerChanges';
 import type { ClockFormat, SessionChange, Timer } from '../session/types';
 import { formatDuration, formatTimeOfDay } from '../timer/format';
@@ -29,14 +28,6 @@ type TimerConfirmation = {
   /** Whether `change` leaves an idle timer, which "Set and start" can start. */
   canStart?: boolean;
 };
-
-/** Applies `change` and starts the timer, in one revision. */
-export const appendStart =
-  (change: SessionChange): SessionChange =>
-  (state, now) => {
-    const sections = change(state, now);
-    return { ...sections, ...startTimer()({ ...state, ...sections }, now) };
-  };
 
 export const getTimerConfirmation = (
   edit: TimerEdit,

@@ -6,7 +6,12 @@ import {
   playChanges,
 } from '../../../test/support/rundownState';
 import { endShow } from '../changes/progressChanges';
-import { adjustTimer, pauseTimer } from '../changes/timerChanges';
+import {
+  adjustTimer,
+  pauseTimer,
+  resetTimer,
+  setDuration,
+} from '../changes/timerChanges';
 import { formatDelay } from './labels';
 import { getSchedule, readSchedule } from './schedule';
 
@@ -26,6 +31,17 @@ test.each([
   ['an early Next', [[3, loadByTitle('Talk')]], 10, -2],
   ['a gap after Load', [[5, loadByTitle('Talk', false)]], 8, 3],
   ['a pause', [[1, pauseTimer()]], 4, 3],
+  ['a Reset', [[2, resetTimer()]], 3, 3],
+  [
+    'a repeated segment',
+    [
+      [5, loadByTitle('Talk')],
+      [25, loadByTitle('Close')],
+      [26, loadByTitle('Talk')],
+    ],
+    27,
+    21,
+  ],
   ['an added minute', [[1, adjustTimer(60_000)]], 2, 1],
   ['a skipped segment', [[5, loadByTitle('Close')]], 6, -20],
 ])('measures the delay of %s', (_, steps, minute, delayMinutes) => {
@@ -49,6 +65,40 @@ test('starting again from the top ignores the rehearsal', () => {
     [90, loadByTitle('Welcome')],
   );
   expect(getSchedule(state, atMinute(91)).delayMs).toBe(0);
+});
+
+test('a walk-on after a rehearsal ignores the segment’s earlier run', () => {
+  const state = playChanges(
+    started,
+    [1, loadByTitle('Talk')],
+    [90, loadByTitle('Welcome')],
+    [95, loadByTitle('Talk', false)],
+  );
+  expect(getSchedule(state, atMinute(96)).delayMs).toBe(60_000);
+});
+
+test('a countdown on a segment with no duration is no delay', () => {
+  const state = playChanges(
+    buildRundownState('Song,\nClose,5'),
+    [0, loadByTitle('Song')],
+    [1, setDuration(240_000)],
+  );
+  expect(getSchedule(state, atMinute(2))).toMatchObject({
+    delayMs: 0,
+    endAt: atMinute(10),
+  });
+});
+
+test('a show ends although its last segment was never started', () => {
+  const state = playChanges(
+    started,
+    [25, loadByTitle('Close', false)],
+    [26, endShow(getSegmentId(idle, 'Close'))],
+  );
+  expect(getSchedule(state, atMinute(99))).toMatchObject({
+    hasEnded: true,
+    endAt: atMinute(26),
+  });
 });
 
 test('the delay stops changing when the show ends', () => {

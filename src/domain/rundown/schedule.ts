@@ -44,7 +44,10 @@ export const getSchedule = (state: ScheduleSections, now: number): Schedule => {
   const { current, next, nextIndex } = getPosition(segments, state.progress);
   const reachedSegments = segments.slice(0, nextIndex);
   const upcomingSegments = segments.slice(nextIndex);
-  const reachedRuns = reachedSegments.flatMap(({ id }) => runs[id] ?? []);
+  // Until it starts again, a reloaded segment has the run of an earlier pass.
+  const getRun = (id: string) =>
+    id === current?.id && runs[id]?.endedAt !== null ? undefined : runs[id];
+  const reachedRuns = reachedSegments.flatMap(({ id }) => getRun(id) ?? []);
 
   const hasEnded = !current && !next && reachedRuns.length > 0;
   const isEndOpen =
@@ -66,11 +69,15 @@ export const getSchedule = (state: ScheduleSections, now: number): Schedule => {
   }
 
   const plannedSegments = segments.slice(
-    reachedSegments.findIndex(({ id }) => runs[id]),
+    reachedSegments.findIndex(({ id }) => getRun(id)),
   );
+  // A countdown on a segment with no duration is unplanned too.
   const unplannedMs = reachedSegments
-    .flatMap(({ id, durationMs }) => (durationMs ? [] : (runs[id] ?? [])))
-    .reduce((sum, run) => sum + getActualMs(run, now), 0);
+    .flatMap(({ id, durationMs }) => (durationMs ? [] : (getRun(id) ?? [])))
+    .reduce(
+      (sum, run) => sum + getActualMs(run, now),
+      current?.durationMs === null ? currentRemainingMs : 0,
+    );
   const plannedEndAt =
     Math.min(...reachedRuns.map(run => run.startedAt)) +
     sumDurations(plannedSegments) +
@@ -79,7 +86,7 @@ export const getSchedule = (state: ScheduleSections, now: number): Schedule => {
 };
 
 /** The time until `value`, which advances with the clock, passes a step. */
-const getMsPastStep = (value: number, stepMs: number) =>
+const getMsUntilNextStep = (value: number, stepMs: number) =>
   modulo(-value, stepMs) + 1;
 
 /** Adds when the schedule, shown to the minute, can next change by itself. */
@@ -97,11 +104,11 @@ export const readSchedule = (state: ScheduleSections, now: number) => {
     return { ...schedule, nextChangeAt };
   }
   const waitMs = Math.min(
-    getMsPastStep(endAt, MINUTE_MS),
+    getMsUntilNextStep(endAt, MINUTE_MS),
     // A delay is rounded to the nearest minute.
     delayMs === null || laterSchedule.delayMs === delayMs
       ? Infinity
-      : getMsPastStep(delayMs, MINUTE_MS / 2),
+      : getMsUntilNextStep(delayMs, MINUTE_MS / 2),
   );
   return { ...schedule, nextChangeAt: now + waitMs };
 };

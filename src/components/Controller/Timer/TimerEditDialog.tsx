@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
+import { appendStart } from '../../../domain/changes/timerChanges';
 import {
-  appendStart,
   getTimerConfirmation,
   type TimerEdit,
 } from '../../../domain/changes/timerEdits';
