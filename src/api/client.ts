@@ -7,6 +7,7 @@ import type { components, paths } from './schema';
 type Schemas = components['schemas'];
 
 export type SupportRequest = Schemas['SupportRequest'];
+export type CreatedSession = Schemas['SessionResponse'];
 
 /** `unreachable` also covers a timeout, and a reply that is not the API's. */
 export type ApiErrorCode = Schemas['ProblemCode'] | 'unreachable';
@@ -31,7 +32,7 @@ export type ApiClient = {
   /** Cached until discardDeviceToken. */
   getDeviceToken(signal?: AbortSignal): Promise<string>;
   discardDeviceToken(): void;
-  createSession(): Promise<Schemas['SessionResponse']>;
+  createSession(signal?: AbortSignal): Promise<CreatedSession>;
   sendSupportRequest(body: SupportRequest): Promise<void>;
 };
 
@@ -112,10 +113,12 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
   /** Renews the device token once if the server refuses it. */
   const sendAuthorizedRequest = async <Data>(
     request: (init: RequestOptions) => Promise<Reply<Data>>,
+    signal?: AbortSignal,
   ) => {
     const sendWithToken = async () => {
-      const headers = { Authorization: `Bearer ${await getDeviceToken()}` };
-      return sendRequest(init => request({ ...init, headers }));
+      const deviceToken = await getDeviceToken(signal);
+      const headers = { Authorization: `Bearer ${deviceToken}` };
+      return sendRequest(init => request({ ...init, headers }), signal);
     };
     try {
       return await sendWithToken();
@@ -134,8 +137,8 @@ export const createApiClient = (options: ApiClientOptions): ApiClient => {
     serverUrl,
     getDeviceToken,
     discardDeviceToken,
-    createSession: () =>
-      sendAuthorizedRequest(init => http.POST('/v1/sessions', init)),
+    createSession: signal =>
+      sendAuthorizedRequest(init => http.POST('/v1/sessions', init), signal),
     sendSupportRequest: async body => {
       await sendAuthorizedRequest(init =>
         http.POST('/v1/support-requests', { ...init, body }),

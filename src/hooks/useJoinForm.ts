@@ -20,12 +20,18 @@ export type JoinForm = ReturnType<typeof useJoinForm>;
 export const useJoinForm = (initialLink = EMPTY_LINK) => {
   const defaultName = useAppSelector(root => root.settings.defaultName);
   const [link, setLink] = useState(initialLink);
-  const [chosenRole, setRole] = useState<Role>('display');
+  const [chosenRole, setRole] = useState<Role | null>(null);
   const [typedName, setDeviceName] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
+  const lastRole = useAppSelector(
+    root => root.recentSessions.find(({ code }) => code === link.code)?.role,
+  );
+
   const isDisplayOnly = link.pin === null && link.displayKey !== null;
-  const role = isDisplayOnly ? 'display' : chosenRole;
+  const role = isDisplayOnly
+    ? 'display'
+    : (chosenRole ?? lastRole ?? 'display');
   const values = {
     code: link.code,
     pin: link.pin ?? '',

@@ -25,7 +25,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // From iOS 26 a swipe anywhere goes back, which a slipped tap could trigger.
 const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
-// An edge swipe must not take a stage off the air.
+// An edge swipe must not close the stage.
 const stageOptions = {
   gestureEnabled: false,
   autoHideHomeIndicator: true,

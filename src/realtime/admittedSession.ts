@@ -17,7 +17,7 @@ export type RoleHandler = {
   /** Whether `sender` belongs in the roster. */
   isPeer(sender: Sender): boolean;
   handleMessage(message: ServerMessage): void;
-  /** Called once, just before the status becomes `online`. */
+  /** Called just before the status becomes `online`. */
   onSynced?(): void;
   onClose?(): void;
 };
@@ -37,13 +37,14 @@ export const createAdmittedSession = (
   // a controller's snapshot shows that this retry was accepted.
   const wasDenied = context.getStatus().phase === 'denied';
   let isAwaitingPeers = role.expectsPeers;
+  let isAwaitingAck = false;
   let isSynced = false;
 
   const requestSnapshot = () =>
     channel.send({ type: 'snapshot_request', name: deviceName });
 
   const checkSync = () => {
-    if (isSynced || isAwaitingPeers) return;
+    if (isSynced || isAwaitingPeers || isAwaitingAck) return;
     if (!store.getState()) return context.updateStatus({ type: 'hostAbsent' });
     if (clock.getMeasuredTime() === null) return;
     isSynced = true;
@@ -58,6 +59,7 @@ export const createAdmittedSession = (
     switch (message.type) {
       case 'ack':
         channel.watchdog.handleAck(message.sequenceNumber);
+        isAwaitingAck = false;
         break;
       case 'pong':
         clockSync.handlePong(message);
@@ -90,9 +92,18 @@ export const createAdmittedSession = (
     );
   };
 
+  /** The status is `syncing` until an ack shows that no state is in transit. */
+  const restartSync = () => {
+    isSynced = false;
+    isAwaitingAck = true;
+    context.updateStatus({ type: 'syncStarted' });
+    presence.sendPresence();
+  };
+
   return {
     ...presence,
     start,
+    restartSync,
     handleMessage,
     send: channel.send,
     restartClockSync: clockSync.restart,

@@ -93,7 +93,7 @@ export const startConnection = (
     session = createAdmittedSession(context, channel, createHandler(channel));
     session.start();
     context.updateResumeData({ sessionToken, publicUrl });
-    context.updateStatus({ type: 'admitted' });
+    context.updateStatus({ type: 'syncStarted' });
   };
 
   const connect = () => {

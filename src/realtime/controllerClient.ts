@@ -23,11 +23,12 @@ export const createControllerClient = (
   const pinLockout = createPinLockout(context);
   const delivery = createDeliveryTracker(context);
   let expectsPeers = !options.isNewSession;
-  /** Null unless the status is `online`. */
-  let onlineStateSync: StateSync | null = null;
+  /** Of the latest admitted socket. */
+  let currentStateSync: StateSync | null = null;
 
   const createHandler = (channel: Channel): RoleHandler => {
     const stateSync = createStateSync(context, channel, delivery);
+    currentStateSync = stateSync;
     const answerSnapshotRequest = createSnapshotResponder(
       channel,
       stateSync.sendSnapshot,
@@ -66,12 +67,10 @@ export const createControllerClient = (
         }
       },
       onSynced: () => {
-        onlineStateSync = stateSync;
         if (delivery.isPending()) stateSync.publishState();
         joinResponder.handleSynced();
       },
       onClose: () => {
-        onlineStateSync = null;
         expectsPeers = true;
       },
     };
@@ -83,20 +82,32 @@ export const createControllerClient = (
     createHandler,
   });
 
+  const sessionClient = createSessionClient(context, connection);
+
   return {
-    ...createSessionClient(context, connection),
+    ...sessionClient,
+    setForeground: isForeground => {
+      // A suspended app misses the other controllers' changes, and a change to
+      // its stale copy would replace them in the merge.
+      const canBeStale =
+        isForeground &&
+        !context.health.isForeground &&
+        roster.getPeers().some(({ role }) => role === 'controller');
+      sessionClient.setForeground(isForeground);
+      if (canBeStale) connection.getSession()?.restartSync();
+    },
     applyChange: change => {
-      const stateSync = onlineStateSync;
+      const isOnline = context.getStatus().phase === 'online';
       const state = store.getState();
       const now = clock.getTime();
-      if (!stateSync || !state || now === null) return 'offline';
+      if (!isOnline || !state || now === null) return 'offline';
       const author = { deviceId: api.deviceId, now };
       const nextState = stampChange(state, change(state, now), author);
       if (nextState === state) return 'unchanged';
       if (!fitsPayloadLimit(nextState)) return 'tooLarge';
       delivery.recordChange();
       store.setState(nextState);
-      stateSync.publishState();
+      currentStateSync?.publishState();
       return 'applied';
     },
     disconnectDevice: recipientId => {

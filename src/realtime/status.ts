@@ -2,7 +2,7 @@ import type { DenialReason } from '../domain/session/types';
 import type { ConnectionStatus } from './types';
 
 export type StatusEvent =
-  | { type: 'admitted' }
+  | { type: 'syncStarted' }
   | { type: 'synced' }
   | { type: 'hostAbsent' }
   | { type: 'connectionLost' }
@@ -20,7 +20,7 @@ export const getNextStatus = (
   event: StatusEvent,
 ): ConnectionStatus => {
   switch (event.type) {
-    case 'admitted':
+    case 'syncStarted':
       // The relay admits each retry before a controller can deny it again.
       return status.phase === 'denied' ? status : { phase: 'syncing' };
     case 'synced':

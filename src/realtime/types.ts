@@ -13,7 +13,7 @@ export type ConnectionStatus =
   | { phase: 'connecting' }
   /** The server answers, but no controller does. Retries until stopped. */
   | { phase: 'waitingForHost' }
-  /** Admitted, and waiting for the clock offset or the peers' snapshots. */
+  /** Admitted, and waiting for the clock offset, a snapshot or an ack. */
   | { phase: 'syncing' }
   | { phase: 'online' }
   /** The connection was lost or the server is unreachable. Retries. */

@@ -1,4 +1,8 @@
+import { extendPro } from '../domain/changes/sessionChanges';
+import { getProExpiry } from '../domain/entitlement';
+import { MINUTE_MS } from '../domain/time';
 import type { PurchaseOutcome, StoreEntitlement } from '../services/billing';
+import { changeSession } from './session/clientThunks';
 import { entitlementSlice } from './slices/entitlementSlice';
 import type { AppThunk } from './thunk';
 
@@ -18,6 +22,19 @@ export const refreshEntitlement =
       .catch(() => null);
     if (entitlement) dispatch(cacheEntitlement(entitlement));
   };
+
+/** Raises the live session's `proExpiresAt` to this device's Pro expiry. */
+export const grantProToSession = (): AppThunk => (dispatch, getState) => {
+  const { entitlement, session } = getState();
+  if (!entitlement.pro) return;
+  // `checkedAt` is wall time. The offset is rounded, so that each new clock
+  // sample does not cause a new revision.
+  const offsetMinutes = Math.round(
+    (session.resumeData.clockOffsetMs ?? 0) / MINUTE_MS,
+  );
+  const proExpiresAt = getProExpiry(entitlement) + offsetMinutes * MINUTE_MS;
+  dispatch(changeSession(extendPro(proExpiresAt)));
+};
 
 export const buyPro =
   (): AppThunk<Promise<PurchaseOutcome>> =>

@@ -22,5 +22,8 @@ export const sendSupportRequest =
         ? formatDiagnostics(diagnostics, device.description)
         : undefined,
     });
-    dispatch(clearSupportDraft());
+    // The user can reopen the form and edit the draft during the request.
+    if (getState().supportDraft.requestId === requestId) {
+      dispatch(clearSupportDraft());
+    }
   };

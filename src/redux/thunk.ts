@@ -8,7 +8,7 @@ import type { ControllerClient, DisplayClient } from '../realtime/types';
 import type { Services } from '../services/types';
 import type { RootState } from './rootReducer';
 
-export type Connection = { unsubscribeFromDevice(): void } & (
+type ActiveClient = { unsubscribeFromDevice(): void } & (
   | { role: 'controller'; client: ControllerClient }
   | { role: 'display'; client: DisplayClient }
 );
@@ -17,7 +17,7 @@ export type ThunkContext = {
   services: Services;
   api: ApiClient;
   /** The live session's client. Only `session/connection.ts` assigns it. */
-  connection: Connection | null;
+  connection: ActiveClient | null;
 };
 
 export type AppThunk<Value = void> = ThunkAction<

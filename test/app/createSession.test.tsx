@@ -1,4 +1,5 @@
 import { createProblemResponse } from '../relay/httpApi';
+import { advanceTime } from '../support/fakeTime';
 import { createTestNetwork, startSession } from '../support/testNetwork';
 
 const openCreateSession = async () => {
@@ -32,6 +33,16 @@ test('a failed creation keeps the form, and can be retried', async () => {
   device.link.restore();
   await device.press('Create');
   expect(device.state.session.name).toBe('Spring concert');
+});
+
+test('Back during the request creates no session', async () => {
+  const { device } = await openCreateSession();
+  device.link.goSilent();
+  await device.press('Create');
+  await device.press('Back');
+  device.link.restore();
+  await advanceTime(1000);
+  expect(device.view.getByText('No sessions yet')).toBeVisible();
 });
 
 test('a rate limit says to wait', async () => {

@@ -1,14 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { updateSettings } from '../../src/redux/slices/settingsSlice';
-import { advanceTime, flushPendingWork } from '../support/fakeTime';
+import { formatPinLink, receiveLink } from '../support/linkSteps';
+import { advanceTime } from '../support/fakeTime';
 import { createTestNetwork, startSession } from '../support/testNetwork';
 
 const LINK = 'https://wingcue.test/join?c=K7M4QX&p=0042';
-
-const receiveLink = async (device, url) => {
-  act(() => device.services.links.receiveUrl(url));
-  await flushPendingWork();
-};
 
 const launchInBrowserMode = async () => {
   const device = await createTestNetwork().launchDevice();
@@ -65,13 +61,44 @@ describe('during a live session', () => {
     expect(host.view.getByLabelText('Code')).toHaveDisplayValue('K7M4QX');
   });
 
+  test('Stay keeps an unsaved style', async () => {
+    const { host } = await startSession();
+    await host.press('Style');
+    await host.press('Split', 'radio');
+    await receiveLink(host, LINK);
+    await host.press('Stay');
+    expect(host.view.getByRole('radio', { name: 'Split' })).toBeChecked();
+  });
+
+  test('Leave over an unsaved style opens Join', async () => {
+    const { host } = await startSession();
+    await host.press('Style');
+    await host.press('Split', 'radio');
+    await receiveLink(host, LINK);
+    await host.press('Leave');
+    expect(host.view.getByLabelText('Code')).toHaveDisplayValue('K7M4QX');
+  });
+
+  test('its own link asks before it discards an unsaved style', async () => {
+    const { host, credentials } = await startSession();
+    await host.press('Style');
+    await host.press('Split', 'radio');
+    await receiveLink(host, formatPinLink(credentials));
+    expect(host.view.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  test('its own link does not remount a stage', async () => {
+    const { credentials, addDevice } = await startSession();
+    const display = await addDevice('Display');
+    const stage = display.view.getByTestId('stage');
+    await receiveLink(display, formatPinLink(credentials));
+    expect(display.view.getByTestId('stage') === stage).toBe(true);
+  });
+
   test('its own link returns to it without a question', async () => {
     const { host, credentials } = await startSession();
     await host.press('Back');
-    await receiveLink(
-      host,
-      `wingcue://join?c=${credentials.code}&p=${credentials.pin}`,
-    );
+    await receiveLink(host, formatPinLink(credentials));
     expect(host.view.getByRole('button', { name: 'Start' })).toBeEnabled();
   });
 });

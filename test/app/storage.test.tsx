@@ -66,6 +66,14 @@ test('a session starts when storage and the keychain cannot be read', async () =
   expect(device.store.getState().session.status.phase).toBe('online');
 });
 
+test('a failed save shows no message on a stage', async () => {
+  const { host, addDevice } = await startSession();
+  const display = await addDevice('Display');
+  display.services.storage.setItem = rejectCall;
+  await host.press('Next');
+  expect(screen.queryByText(/Couldn’t save on this device/)).toBeNull();
+});
+
 test('a failed save is shown', async () => {
   const device = await createTestNetwork().launchDevice();
   device.services.storage.setItem = rejectCall;

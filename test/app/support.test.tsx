@@ -1,5 +1,6 @@
 import { showNote } from '../../src/domain/changes/noteChanges';
 import { createProblemResponse } from '../relay/httpApi';
+import { advanceTime } from '../support/fakeTime';
 import { startSession } from '../support/testNetwork';
 
 /** A host that has run a session, on Contact support with a message typed. */
@@ -33,6 +34,19 @@ test('a request carries the message and address, and no diagnostics by default',
     },
   ]);
   expect(host.view.getByText('Message sent')).toBeOnTheScreen();
+});
+
+test('text typed while an earlier request is in flight is kept', async () => {
+  const { host } = await openSupport();
+  host.link.setFaults({ downlink: { delayMs: 1000 } });
+  await host.press('Send');
+  await host.press('Back');
+  await host.press('Contact support');
+  host.typeText('Message', 'A second problem.');
+  await advanceTime(1500);
+  expect(host.view.getByLabelText('Message')).toHaveDisplayValue(
+    'A second problem.',
+  );
 });
 
 test.each([

@@ -102,6 +102,27 @@ test('a purchase lifts the running session’s limit at once', async () => {
   expect(secondDisplay.view.getByTestId('stage')).toBeOnTheScreen();
 });
 
+test.each([-30, 30])(
+  'a buyer whose clock is off by %i days grants the session 7 days of Pro',
+  async dayCount => {
+    const host = await createTestNetwork().launchDevice(dayCount * DAY_MS);
+    await host.createSession();
+    await setOwnership(host, 'owned');
+    const remainingMs = host.state.session.proExpiresAt - Date.now();
+    expect(remainingMs / DAY_MS).toBeCloseTo(7);
+  },
+);
+
+test('a refund during a show disconnects no display', async () => {
+  const { host, addDevice } = await startSession();
+  await setOwnership(host, 'owned');
+  await addDevice('Display');
+  const secondDisplay = await addDevice('Display');
+  await setOwnership(host, 'none');
+  await host.press('Next');
+  expect(secondDisplay.view.getByTestId('stage-page')).toHaveTextContent('2');
+});
+
 test('a second controller’s Pro stays with the session after it has gone', async () => {
   const { addDevice } = await startSession();
   const buyer = await addDevice('Controller');

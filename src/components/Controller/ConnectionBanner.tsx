@@ -6,11 +6,8 @@ import { useState } from 'react';
 import { DENIAL_MESSAGES } from '../../domain/session/labels';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { leaveSession } from '../../redux/session/connection';
-import {
-  selectConnectionStatus,
-  selectMembership,
-} from '../../redux/session/selectors';
-import { joinSession } from '../../redux/session/sessionThunks';
+import { reopenSession } from '../../redux/session/joinThunks';
+import { selectConnectionStatus } from '../../redux/session/selectors';
 import { Banner } from '../Common';
 import { NewCodeDialog } from './NewCodeDialog';
 
@@ -36,13 +33,11 @@ const WaitingForHostBanner = () => {
 export const ConnectionBanner = () => {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectConnectionStatus);
-  const membership = useAppSelector(selectMembership);
   const hasUndeliveredChange = useAppSelector(
     root => root.session.hasUndeliveredChange,
   );
-  if (membership === null) return null;
 
-  const rejoinSession = () => void dispatch(joinSession(membership));
+  const rejoinSession = () => dispatch(reopenSession());
 
   switch (status.phase) {
     case 'online':

@@ -1,23 +1,27 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { describeApiError } from '../../api/describeApiError';
+import { useAbortableRequest } from '../../hooks/useAbortableRequest';
 import { useAppDispatch } from '../../hooks/useRedux';
-import { replaceSessionCode } from '../../redux/session/sessionThunks';
+import { replaceSessionCode } from '../../redux/session/hostThunks';
 import { ConfirmDialog, showToast } from '../Common';
 
 type NewCodeDialogProps = { visible: boolean; onClose(): void };
 
 export const NewCodeDialog = ({ visible, onClose }: NewCodeDialogProps) => {
   const dispatch = useAppDispatch();
+  const { createSignal, abortRequest } = useAbortableRequest();
   const [isPending, setIsPending] = useState(false);
 
   const replaceCode = async () => {
+    const signal = createSignal();
     setIsPending(true);
     try {
-      await dispatch(replaceSessionCode());
+      await dispatch(replaceSessionCode(signal));
       showToast({ tone: 'success', message: 'Share the new code and PIN.' });
       onClose();
     } catch (error) {
+      if (signal.aborted) return;
       showToast({ tone: 'error', message: describeApiError(error) });
     } finally {
       setIsPending(false);
@@ -29,11 +33,14 @@ export const NewCodeDialog = ({ visible, onClose }: NewCodeDialogProps) => {
       visible={visible}
       icon={KeyRound}
       title="Get a new code?"
-      message="The timer, style and rundown stay. Old links stop working, and every other device has to join again."
+      message="The timer, style and rundown stay. Old links stop working, and the other devices are disconnected and have to join again."
       confirmLabel="Get new code"
       confirmDisabled={isPending}
       onConfirm={replaceCode}
-      onCancel={onClose}
+      onCancel={() => {
+        abortRequest();
+        onClose();
+      }}
     />
   );
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import History from 'lucide-react-native/icons/history';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -20,7 +21,7 @@ export const RecentSessions = ({ onOpen }: RecentSessionsProps) => {
   const dispatch = useAppDispatch();
   const sessions = useAppSelector(root => root.recentSessions);
   const liveCode = useAppSelector(selectLiveMembership)?.code;
-  const now = useWallTime(MINUTE_MS);
+  const now = useWallTime(useIsFocused() ? MINUTE_MS : null);
   const [isEditing, setIsEditing] = useState(false);
   const [removal, setRemoval] = useState<RecentSession | null>(null);
 

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { describeApiError } from '../../api/describeApiError';
 import { uploadLogo } from '../../api/uploadLogo';
 import { setLogo } from '../../domain/changes/stageChanges';
+import { useAbortableRequest } from '../../hooks/useAbortableRequest';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useAppSelector } from '../../hooks/useRedux';
 import { useServices } from '../../hooks/useServices';
@@ -29,9 +30,7 @@ export const useLogoUpload = () => {
     root => root.session.resumeData.sessionToken,
   );
   const [upload, setUpload] = useState<LogoUpload>({ status: 'idle' });
-  const abortController = useRef<AbortController>(null);
-
-  useEffect(() => () => abortController.current?.abort(), []);
+  const { createSignal, abortRequest } = useAbortableRequest();
 
   const chooseLogo = async () => {
     const image = await images.pickImage().catch(() => {
@@ -40,8 +39,7 @@ export const useLogoUpload = () => {
     });
     if (image === null || sessionToken === null) return;
 
-    abortController.current = new AbortController();
-    const { signal } = abortController.current;
+    const signal = createSignal();
     const onProgress = (fraction: number) =>
       setUpload({ status: 'uploading', fraction });
     onProgress(0);
@@ -65,6 +63,6 @@ export const useLogoUpload = () => {
   return {
     upload,
     chooseLogo,
-    cancelUpload: () => abortController.current?.abort(),
+    cancelUpload: abortRequest,
   };
 };

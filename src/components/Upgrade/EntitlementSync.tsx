@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
-import { extendPro } from '../../domain/changes/sessionChanges';
-import { getProExpiry } from '../../domain/entitlement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useServices } from '../../hooks/useServices';
-import { refreshEntitlement } from '../../redux/billingThunks';
-import { changeSession } from '../../redux/session/clientThunks';
+import {
+  grantProToSession,
+  refreshEntitlement,
+} from '../../redux/billingThunks';
 import { selectIsOnline } from '../../redux/session/selectors';
 
-/** Keeps the cached entitlement current, and lends Pro to the live session. */
+/** Keeps the cached entitlement current, and grants Pro to the live session. */
 export const EntitlementSync = () => {
   const dispatch = useAppDispatch();
   const { billing, lifecycle } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const ownExpiry = useAppSelector(root => getProExpiry(root.entitlement));
+  const entitlement = useAppSelector(root => root.entitlement);
   const sessionExpiry = useAppSelector(
     root => root.session.state?.session.proExpiresAt ?? 0,
   );
@@ -30,10 +30,10 @@ export const EntitlementSync = () => {
     return () => unsubscribers.forEach(unsubscribe => unsubscribe());
   }, [billing, dispatch, lifecycle]);
 
+  // Depends on sessionExpiry, which a merge with a concurrent change can lower.
   useEffect(() => {
-    if (isOnline && ownExpiry > sessionExpiry)
-      dispatch(changeSession(extendPro(ownExpiry)));
-  }, [dispatch, isOnline, ownExpiry, sessionExpiry]);
+    if (isOnline) dispatch(grantProToSession());
+  }, [dispatch, entitlement, isOnline, sessionExpiry]);
 
   return null;
 };

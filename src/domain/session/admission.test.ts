@@ -44,11 +44,7 @@ describe('findDenialReason', () => {
     ['a resumed join while locked', resumedJoin, { session: lockedSession }],
     ['a controller beside a display', { role: 'controller' }, oneDisplay],
     ['a device that holds a slot', { deviceId: 'display-0' }, oneDisplay],
-    [
-      'the owner, always',
-      { ...owner, pinHash: 'wrong' },
-      { session: lockedSession },
-    ],
+    ['the owner while locked', owner, { session: lockedSession }],
     [
       'a tenth device with Pro',
       {},
@@ -61,6 +57,7 @@ describe('findDenialReason', () => {
   test.each([
     ['a wrong PIN', 'pin', { pinHash: 'wrong' }, {}],
     ['a wrong PIN in a full session', 'pin', { pinHash: 'wrong' }, oneDisplay],
+    ['a wrong PIN from the owner', 'pin', { ...owner, pinHash: 'wrong' }, {}],
     ['a wrong key', 'pin', { ...keyJoin, displayKey: 'wrong' }, {}],
     [
       'a controller with the key',

@@ -36,16 +36,16 @@ export const getSlotUsage = (
   slotHolders: SlotHolder[],
   now: number,
 ): SlotUsage => {
-  const guests = slotHolders.filter(
+  const nonOwners = slotHolders.filter(
     ({ deviceId }) => deviceId !== session.ownerId,
   );
   if (hasPro(session, now)) {
     // The owner is never denied, so its slot is reserved in its absence too.
-    const usedCount = guests.length + 1;
+    const usedCount = nonOwners.length + 1;
     return { plan: 'pro', devices: { usedCount, maxCount: PRO_SLOT_COUNT } };
   }
   const countSlots = (role: Role) => ({
-    usedCount: guests.filter(guest => guest.role === role).length,
+    usedCount: nonOwners.filter(device => device.role === role).length,
     maxCount: FREE_SLOTS_PER_ROLE,
   });
   return {
@@ -92,7 +92,12 @@ export const findDenialReason = (
   join: JoinRequest,
   context: AdmissionContext,
 ): DenialReason | null => {
-  if (join.deviceId === context.session.ownerId) return null;
+  if (join.deviceId === context.session.ownerId) {
+    // Once admitted, the owner would share a mistyped PIN and deny the real one.
+    const hasWrongPin =
+      join.pinHash !== undefined && join.pinHash !== context.expectedPinHash;
+    return hasWrongPin ? 'pin' : null;
+  }
   const credentialDenial = join.resumed ? null : checkCredential(join, context);
   if (credentialDenial) return credentialDenial;
   return holdsSlot(join, context.slotHolders) || hasFreeSlot(join, context)

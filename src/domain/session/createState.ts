@@ -79,10 +79,15 @@ export const createSessionState = ({
   };
 };
 
+export type SessionIdentity = Pick<
+  NewSession,
+  'code' | 'ownerId' | 'displayKey'
+>;
+
 /** Copies a session under a new code, which no old token or link opens. */
 export const rekeySessionState = (
   state: SessionState,
-  identity: Pick<NewSession, 'code' | 'ownerId' | 'displayKey'>,
+  identity: SessionIdentity,
 ): SessionState => ({
   ...state,
   session: { ...state.session, ...identity, joinLocked: false },

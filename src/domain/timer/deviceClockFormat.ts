@@ -1,6 +1,6 @@
 import type { ClockFormat } from '../session/types';
 
-/** This device's UTC offset at `now`, and its locale's 12 or 24-hour habit. */
+/** This device's UTC offset at `now`, and its locale's hour cycle. */
 export const getDeviceClockFormat = (now: number): ClockFormat => ({
   utcOffsetMinutes: 0 - new Date(now).getTimezoneOffset(),
   hour12:

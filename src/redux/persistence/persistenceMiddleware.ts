@@ -50,6 +50,9 @@ export const createPersistenceMiddleware =
       ...writeChangedSlices(storage, previous, current),
       writeChangedSession(storage, previous, current),
       ...removeUnlistedSessions(storage, previous, current),
-    ]).catch(onSaveError);
+    ]).catch(() => {
+      // A display stores only copies, and an error message would cover its stage.
+      if (current.session.membership?.role !== 'display') onSaveError();
+    });
     return result;
   };

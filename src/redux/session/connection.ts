@@ -46,7 +46,7 @@ export const stopSession = () => closeConnection(client => client.stop());
 
 /** Leaves the live session, if any, and connects to this one. */
 export const openSession =
-  (session: OpenedSession, isNewSession = false): AppThunk =>
+  (session: OpenedSession, { isNewSession = false } = {}): AppThunk =>
   (dispatch, _getState, context) => {
     dispatch(leaveSession());
     dispatch(sessionSlice.actions.sessionOpened(session));

@@ -26,11 +26,15 @@ export const recentSessionsSlice = createSlice({
   name: 'recentSessions',
   initialState: [] as RecentSession[],
   reducers: {
-    addRecentSession: (sessions, { payload }: PayloadAction<RecentSession>) =>
-      [payload, ...excludeCode(sessions, payload.code)].slice(
+    addRecentSession: (sessions, { payload }: PayloadAction<RecentSession>) => {
+      // A display-only link has no PIN, and must not erase the stored one.
+      const previous = sessions.find(({ code }) => code === payload.code);
+      const session = { ...payload, pin: payload.pin ?? previous?.pin ?? null };
+      return [session, ...excludeCode(sessions, payload.code)].slice(
         0,
         MAX_RECENT_SESSION_COUNT,
-      ),
+      );
+    },
     removeRecentSession: (sessions, { payload }: PayloadAction<string>) =>
       excludeCode(sessions, payload),
   },

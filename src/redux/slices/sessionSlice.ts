@@ -69,10 +69,13 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionOpened: (_session, action: PayloadAction<OpenedSession>) => ({
-      ...initialState,
-      ...action.payload,
-    }),
+    sessionOpened: (session, { payload }: PayloadAction<OpenedSession>) => {
+      // A new code keeps `createdAt`.
+      const isSameSession =
+        payload.state?.session.createdAt === session.state?.session.createdAt;
+      const noteDraft = isSameSession ? session.noteDraft : '';
+      return { ...initialState, ...payload, noteDraft };
+    },
     sessionClosed: session => {
       session.membership = null;
     },

@@ -18,11 +18,12 @@ import {
 } from '../../domain/limits';
 import { getErrorMessage } from '../../domain/result';
 import { ROLE_LABELS } from '../../domain/session/labels';
+import { useAbortableRequest } from '../../hooks/useAbortableRequest';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useStyles } from '../../hooks/useStyles';
 import { getSessionStack } from '../../navigation/sessionStack';
 import type { ScreenProps } from '../../navigation/types';
-import { createSession } from '../../redux/session/sessionThunks';
+import { createSession } from '../../redux/session/hostThunks';
 import { createStyles } from './CreateSessionScreen.styles';
 
 export const CreateSessionScreen = ({
@@ -31,6 +32,7 @@ export const CreateSessionScreen = ({
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   const defaultName = useAppSelector(root => root.settings.defaultName);
+  const { createSignal } = useAbortableRequest();
   const deviceNameInput = useRef<TextInput>(null);
   const [nameText, setNameText] = useState('');
   const [deviceNameText, setDeviceNameText] = useState(
@@ -47,7 +49,9 @@ export const CreateSessionScreen = ({
     setIsCreating(true);
     setFailureMessage(null);
     try {
-      await dispatch(createSession(name.value, deviceName.value));
+      await dispatch(
+        createSession(name.value, deviceName.value, createSignal()),
+      );
       navigation.reset(getSessionStack('controller'));
     } catch (error) {
       setFailureMessage(describeApiError(error));

@@ -12,7 +12,7 @@ import { useStyles } from '../../hooks/useStyles';
 import { getSessionScreen } from '../../navigation/sessionStack';
 import type { ScreenProps } from '../../navigation/types';
 import { selectLiveMembership } from '../../redux/session/selectors';
-import { joinSession } from '../../redux/session/sessionThunks';
+import { joinSession } from '../../redux/session/joinThunks';
 import type { RecentSession } from '../../redux/slices/recentSessionsSlice';
 import { createStyles } from './HomeScreen.styles';
 

@@ -10,11 +10,12 @@ import { usePinWaitSeconds } from '../../hooks/usePinWaitSeconds';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { getSessionStack } from '../../navigation/sessionStack';
 import type { ScreenProps } from '../../navigation/types';
+import { isFinalStatus } from '../../realtime/status';
 import {
   selectJoinStatus,
   selectLiveMembership,
 } from '../../redux/session/selectors';
-import { cancelJoin, joinSession } from '../../redux/session/sessionThunks';
+import { cancelJoin, joinSession } from '../../redux/session/joinThunks';
 
 type JoinTab = 'qr' | 'manual';
 
@@ -23,8 +24,6 @@ const TAB_OPTIONS = [
   { value: 'manual', label: 'Manual', icon: Keyboard },
 ] as const;
 
-const STOPPED_PHASES = ['denied', 'replaced', 'removed'];
-
 export const JoinScreen = ({ navigation, route }: ScreenProps<'Join'>) => {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectJoinStatus);
@@ -32,7 +31,7 @@ export const JoinScreen = ({ navigation, route }: ScreenProps<'Join'>) => {
   const form = useJoinForm(route.params?.link);
   const pinWaitSeconds = usePinWaitSeconds();
   const [tab, setTab] = useState<JoinTab>(route.params ? 'manual' : 'qr');
-  const isJoining = status !== null && !STOPPED_PHASES.includes(status.phase);
+  const isJoining = status !== null && !isFinalStatus(status);
 
   useEffect(() => {
     if (liveRole) navigation.reset(getSessionStack(liveRole));

@@ -2,11 +2,10 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import { useCallback } from 'react';
 import { Button, EmptyState, Screen } from '../../components/Common';
 import { DENIAL_MESSAGES } from '../../domain/session/labels';
-import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
+import { useAppDispatch } from '../../hooks/useRedux';
 import type { ConnectionStatus } from '../../realtime/types';
 import { leaveSession } from '../../redux/session/connection';
-import { selectMembership } from '../../redux/session/selectors';
-import { joinSession } from '../../redux/session/sessionThunks';
+import { reopenSession } from '../../redux/session/joinThunks';
 import { useAndroidBack } from './useAndroidBack';
 
 const NOTICES = {
@@ -41,24 +40,20 @@ type StoppedNoticeProps = { reason: StoppedReason };
 /** Replaces the stage, whose content would otherwise go stale unnoticed. */
 export const StoppedNotice = ({ reason }: StoppedNoticeProps) => {
   const dispatch = useAppDispatch();
-  const membership = useAppSelector(selectMembership);
   const canRetry = reason !== 'removed' && reason !== 'pin';
-  const leave = useCallback(() => dispatch(leaveSession()), [dispatch]);
-  useAndroidBack(leave);
+  const leaveStage = useCallback(() => dispatch(leaveSession()), [dispatch]);
+  useAndroidBack(leaveStage);
 
   return (
     <Screen circle={false}>
       <EmptyState icon={Unplug} tone="warning" {...NOTICES[reason]}>
-        {canRetry && membership && (
-          <Button
-            label="Try again"
-            onPress={() => void dispatch(joinSession(membership))}
-          />
+        {canRetry && (
+          <Button label="Try again" onPress={() => dispatch(reopenSession())} />
         )}
         <Button
           label="Leave"
           variant={canRetry ? 'tertiary' : 'primary'}
-          onPress={leave}
+          onPress={leaveStage}
         />
       </EmptyState>
     </Screen>

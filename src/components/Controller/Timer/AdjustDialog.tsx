@@ -24,10 +24,12 @@ export const AdjustDialog = ({
   const { timer } = useTimerStatus();
   const [minutes, setMinutes] = useState(initialMinutes);
   const deltaMs = minutes * MINUTE_MS;
+  const isCountdown = rules.isCountingDown(timer);
   const verb = minutes < 0 ? 'Remove' : 'Add';
 
   const describeOutcome = () => {
     const now = getSessionTime();
+    if (!isCountdown) return 'Another operator has ended the countdown.';
     if (timer.status === 'running' || now === null) {
       return 'The timer keeps running.';
     }
@@ -41,6 +43,7 @@ export const AdjustDialog = ({
       title={`${verb} ${Math.abs(minutes)} min?`}
       message={describeOutcome()}
       confirmLabel={verb}
+      confirmDisabled={!isCountdown}
       onConfirm={() => {
         if (changeSession(adjustTimer(deltaMs))) onClose();
       }}
