@@ -134,6 +134,16 @@ describe('saved notes', () => {
     expect(getButton(host, 'Show “Slow down”')).toBeVisible();
   });
 
+  test('closing the sheet asks before it drops typed text', async () => {
+    const { host } = await startSession();
+    await host.press('Saved notes');
+    host.typeText('New saved note', 'Slow down');
+    await pressInOrder(host, 'Close', 'Keep editing');
+    expect(host.view.getByLabelText('New saved note')).toHaveDisplayValue(
+      'Slow down',
+    );
+  });
+
   test('a duplicate is refused', async () => {
     const { host } = await startSession();
     await host.press('Saved notes');

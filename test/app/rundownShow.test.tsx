@@ -31,7 +31,7 @@ test('the stage shows the next title as an option', async () => {
   const display = await addDevice('Display');
   await host.applyChange(loadByTitle('Welcome'));
   await host.press('Rundown options');
-  await host.press('Next title on stage', 'switch');
+  await host.press('Show next title', 'switch');
   await advanceTime(100);
 
   expect(display.view.getByText('Next: Talk')).toBeOnTheScreen();

@@ -66,8 +66,8 @@ export const RundownOptionsSheet = ({ onClose }: RundownOptionsSheetProps) => {
       <View>
         <SwitchRow
           icon={ListEnd}
-          title="Next title on stage"
-          subtitle="Shows what comes next"
+          title="Show next title"
+          subtitle="On the stage"
           value={showNextTitle}
           disabled={!isOnline}
           onChange={value =>

@@ -33,7 +33,9 @@ export const SaveRundownCard = () => {
   const segments = useSessionState(state => state.rundown.segments);
   const sessionName = useSessionState(state => state.session.name);
   const [isNaming, setIsNaming] = useState(false);
-  const [namesake, setNamesake] = useState<SavedRundown | null>(null);
+  const [rundownToReplace, setRundownToReplace] = useState<SavedRundown | null>(
+    null,
+  );
   if (segments.length === 0) return null;
 
   const parseName = (text: string) => {
@@ -49,13 +51,13 @@ export const SaveRundownCard = () => {
   const storeRundown = (id: string, name: string) => {
     dispatch(saveRundown({ id, name, segments: segments.map(toDraft) }));
     setIsNaming(false);
-    setNamesake(null);
+    setRundownToReplace(null);
     showToast({ message: `Saved “${name}”` });
   };
 
   const submitName = (name: string) => {
     const existing = findRundownByName(savedRundowns, name);
-    if (existing) setNamesake(existing);
+    if (existing) setRundownToReplace(existing);
     else storeRundown(generateUuid(runtime.getRandomBytes), name);
   };
 
@@ -84,14 +86,16 @@ export const SaveRundownCard = () => {
           onCancel={() => setIsNaming(false)}
         />
       )}
-      {namesake && (
+      {rundownToReplace && (
         <ConfirmDialog
           visible
-          title={`Replace “${namesake.name}”?`}
-          message={`A saved rundown has that name: ${formatSummary(namesake.segments)}.`}
+          title={`Replace “${rundownToReplace.name}”?`}
+          message={`A saved rundown has that name: ${formatSummary(rundownToReplace.segments)}.`}
           confirmLabel="Replace"
-          onConfirm={() => storeRundown(namesake.id, namesake.name)}
-          onCancel={() => setNamesake(null)}
+          onConfirm={() =>
+            storeRundown(rundownToReplace.id, rundownToReplace.name)
+          }
+          onCancel={() => setRundownToReplace(null)}
         />
       )}
     </Card>

@@ -43,9 +43,9 @@ export const SavedRundownRow = ({
 
   const parseNewName = (text: string) => {
     const newName = parseRundownName(text);
-    const namesake =
+    const existing =
       newName.ok && findRundownByName(savedRundowns, newName.value);
-    return namesake && namesake.id !== id
+    return existing && existing.id !== id
       ? fail('Another saved rundown has that name.')
       : newName;
   };

@@ -28,14 +28,16 @@ export const ScheduleStatus = () => {
   if (schedule === null) return null;
 
   const { delayMs, hasEnded } = schedule;
+  const upcomingCount = segments.length - nextIndex;
   const endText = formatShowEnd(schedule, clockFormat);
   return (
     <>
-      {delayMs === null ? (
+      {delayMs === null && upcomingCount > 0 && (
         <AppText {...lineProps} tone="textSecondary">
-          {formatCount(segments.length - nextIndex, 'segment')} to go
+          {formatCount(upcomingCount, 'segment')} to go
         </AppText>
-      ) : (
+      )}
+      {delayMs !== null && (
         <AppText
           {...lineProps}
           tone={isBehind(delayMs) ? 'warning' : 'primary'}

@@ -8,13 +8,8 @@ import { MAX_SEGMENT_COUNT, MAX_TITLE_LENGTH } from '../../domain/limits';
 import type { Segment } from '../../domain/session/types';
 import { formatDuration } from '../../domain/timer/format';
 import { useChangeSession } from '../../hooks/useChangeSession';
-import {
-  BottomSheet,
-  Button,
-  ConfirmDialog,
-  showToast,
-  TextField,
-} from '../Common';
+import { BottomSheet, Button, showToast, TextField } from '../Common';
+import { DiscardDraftDialog } from '../Controller/DiscardDraftDialog';
 import { useRundown } from './useRundown';
 import { useSegmentForm } from './useSegmentForm';
 
@@ -111,13 +106,9 @@ export const SegmentEditorSheet = ({
           />
         </View>
       </BottomSheet>
-      <ConfirmDialog
+      <DiscardDraftDialog
         visible={isDiscarding}
-        destructive
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
+        onDiscard={onClose}
         onCancel={() => setIsDiscarding(false)}
       />
     </>

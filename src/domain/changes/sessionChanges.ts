@@ -27,10 +27,10 @@ export const startFresh = (): SessionChange => state => ({
   progress: clearProgress(state.progress),
 });
 
-/** Whether the last show's leftovers have been unchanged for 12 hours. */
+/** Whether the last show's state has been unchanged for 12 hours. */
 export const shouldOfferFreshStart = (state: SessionState, now: number) => {
   const { timer, page, notes, display, progress, sectionVersions } = state;
-  const hasLeftovers =
+  const hasShowState =
     timer.status !== 'idle' ||
     page.current !== 1 ||
     notes.text !== '' ||
@@ -42,5 +42,5 @@ export const shouldOfferFreshStart = (state: SessionState, now: number) => {
     ([name, { changedAt }]) =>
       name === 'session' || now - changedAt >= STALE_SESSION_MS,
   );
-  return hasLeftovers && isStale;
+  return hasShowState && isStale;
 };

@@ -19,6 +19,7 @@ import {
   showToast,
   TextField,
 } from '../../Common';
+import { DiscardDraftDialog } from '../DiscardDraftDialog';
 
 type SavedNotesSheetProps = { initialText: string; onClose(): void };
 
@@ -30,6 +31,8 @@ export const SavedNotesSheet = ({
   const savedNotes = useAppSelector(root => root.savedNotes);
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const hasChanges = text.trim() !== '' && text !== initialText;
   const note = parseNewSavedNote(text, savedNotes);
 
   const submitNote = () => {
@@ -51,52 +54,59 @@ export const SavedNotesSheet = ({
   };
 
   return (
-    <BottomSheet
-      visible
-      title="Saved notes"
-      subtitle="Kept for every session"
-      onClose={onClose}
-      footer={
-        <>
-          <TextField
-            label="New saved note"
-            placeholder="Five minutes left"
-            characterLimit={MAX_NOTE_LENGTH}
-            returnKeyType="done"
-            value={text}
-            onChangeText={setText}
-            onSubmitEditing={submitNote}
-            error={isSubmitted ? getErrorMessage(note) : null}
-          />
-          <Button label="Save note" onPress={submitNote} />
-        </>
-      }
-    >
-      {savedNotes.length === 0 ? (
-        <AppText tone="textSecondary">
-          Save the notes that you send often, and show each with one tap.
-        </AppText>
-      ) : (
-        <View>
-          {savedNotes.map((savedText, index) => (
-            <View key={savedText}>
-              <ListRow
-                variant="flat"
-                title={savedText}
-                trailing={
-                  <IconButton
-                    icon={Trash}
-                    label={`Delete “${savedText}”`}
-                    variant="plain"
-                    onPress={() => deleteNote(savedText, index)}
-                  />
-                }
-              />
-              <Divider />
-            </View>
-          ))}
-        </View>
-      )}
-    </BottomSheet>
+    <>
+      <BottomSheet
+        visible
+        title="Saved notes"
+        subtitle="Kept for every session"
+        onClose={hasChanges ? () => setIsDiscarding(true) : onClose}
+        footer={
+          <>
+            <TextField
+              label="New saved note"
+              placeholder="Five minutes left"
+              characterLimit={MAX_NOTE_LENGTH}
+              returnKeyType="done"
+              value={text}
+              onChangeText={setText}
+              onSubmitEditing={submitNote}
+              error={isSubmitted ? getErrorMessage(note) : null}
+            />
+            <Button label="Save note" onPress={submitNote} />
+          </>
+        }
+      >
+        {savedNotes.length === 0 ? (
+          <AppText tone="textSecondary">
+            Save the notes that you send often, and show each with one tap.
+          </AppText>
+        ) : (
+          <View>
+            {savedNotes.map((savedText, index) => (
+              <View key={savedText}>
+                <ListRow
+                  variant="flat"
+                  title={savedText}
+                  trailing={
+                    <IconButton
+                      icon={Trash}
+                      label={`Delete “${savedText}”`}
+                      variant="plain"
+                      onPress={() => deleteNote(savedText, index)}
+                    />
+                  }
+                />
+                <Divider />
+              </View>
+            ))}
+          </View>
+        )}
+      </BottomSheet>
+      <DiscardDraftDialog
+        visible={isDiscarding}
+        onDiscard={onClose}
+        onCancel={() => setIsDiscarding(false)}
+      />
+    </>
   );
 };

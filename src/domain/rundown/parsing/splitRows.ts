@@ -4,6 +4,7 @@ import type { Row } from './row';
 /** No content, a drawn rule, or the code fence around a chat message's table. */
 const EMPTY_ROW = /^(```\w*)?[\s,;_=*:|–—-]*$/;
 const ZERO_WIDTH_CHARACTERS = /[\u200B\u200E\u200F\uFEFF]/g;
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
 /** Bounds the work on a row. Cells past it are ignored. */
 const MAX_CELL_COUNT = 50;
@@ -37,7 +38,7 @@ const parseRecords = (text: string, delimiter: string): CsvRecord[] => {
 };
 
 const cleanCell = (cell: string) =>
-  cell.replace(MARKDOWN_BOLD, '$1').replace(/\s+/g, ' ').trim();
+  cell.replace(MARKDOWN_BOLD, '$1').replace(IRREGULAR_WHITESPACE, ' ').trim();
 
 /** `text` must have "\n" line endings. Empty rows are counted but left out. */
 export const splitRows = (text: string, delimiter: string): Row[] => {
