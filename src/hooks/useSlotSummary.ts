@@ -1,4 +1,8 @@
-import { getSlotUsage, type SlotCount } from '../domain/session/admission';
+import {
+  getSlotHolders,
+  getSlotUsage,
+  type SlotCount,
+} from '../domain/session/admission';
 import { selectPeers } from '../redux/session/selectors';
 import { useDeviceId } from './useDeviceId';
 import { useAppSelector } from './useRedux';
@@ -12,11 +16,7 @@ const formatSlots = ({ usedCount, maxCount }: SlotCount, noun: string) =>
 export const useSlotSummary = () => {
   const session = useSessionState(state => state.session);
   const peers = useAppSelector(selectPeers);
-  const deviceId = useDeviceId();
-  const slotHolders = [
-    { deviceId, role: 'controller' } as const,
-    ...peers.filter(peer => peer.status !== 'offline'),
-  ];
+  const slotHolders = getSlotHolders(useDeviceId(), peers);
   const now = useSessionClock()() ?? 0;
   const usage = getSlotUsage(session, slotHolders, now);
 

@@ -1,7 +1,7 @@
 import {
   findDenialReason,
+  getSlotHolders,
   holdsSlot,
-  type SlotHolder,
 } from '../domain/session/admission';
 import type { DenialReason } from '../domain/session/types';
 import { DENIAL_WINDOW_MS, PEER_DISCOVERY_MS } from './admittedSession';
@@ -31,14 +31,11 @@ export const createJoinResponder = (
   let hasHeardPeers = !expectsPeers;
   let isSynced = false;
 
-  const getSlotHolders = (): SlotHolder[] => [
-    { deviceId: api.deviceId, role: 'controller' },
-    ...roster.getPeers().filter(({ status }) => status !== 'offline'),
-  ];
+  const readSlotHolders = () => getSlotHolders(api.deviceId, roster.getPeers());
 
   const acceptJoin = (join: Join) => {
     const { socketId, deviceId, name, role, resumed } = join;
-    const isNewDevice = !resumed && !holdsSlot(join, getSlotHolders());
+    const isNewDevice = !resumed && !holdsSlot(join, readSlotHolders());
     channel.send({ type: 'join_accepted', socketId });
     evictionTimes.delete(deviceId);
     roster.addPeer({ deviceId, name, role });
@@ -67,7 +64,7 @@ export const createJoinResponder = (
         session,
         expectedPinHash,
         isPinLockedOut: pinLockout.isLockedOut(),
-        slotHolders: getSlotHolders(),
+        slotHolders: readSlotHolders(),
         now,
       });
       if (reason) denyJoin(join, reason);

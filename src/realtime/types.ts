@@ -25,7 +25,7 @@ export type ConnectionStatus =
   /** A controller disconnected this device. Stopped. */
   | { phase: 'removed' };
 
-export type DeviceHealth = {
+type DeviceHealth = {
   batteryPercent: number | null;
   charging: boolean;
   background: boolean;

@@ -1,4 +1,4 @@
-export type Product = {
+type Product = {
   id: string;
   /** Formatted by the store, in the buyer's currency. */
   price: string;

@@ -2,7 +2,7 @@ import type { Page } from '../session/types';
 import { normalizeTypedText } from './normalize';
 import { parsePageNumber, parsePageTotal } from './pages';
 
-export type PageEntry =
+type PageEntry =
   { ok: true; value: Page } | { ok: false; field: keyof Page; message: string };
 
 /** Reads both fields of the page form. An empty page keeps `currentPage`. */

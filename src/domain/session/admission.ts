@@ -3,12 +3,12 @@ import type { DenialReason, Role, SessionInfo } from './types';
 const FREE_SLOTS_PER_ROLE = 1;
 const PRO_SLOT_COUNT = 10;
 
-export type SlotHolder = { deviceId: string; role: Role };
+type SlotHolder = { deviceId: string; role: Role };
 
 export type SlotCount = { usedCount: number; maxCount: number };
 
 /** Free sessions count each role without the owner; Pro counts all devices. */
-export type SlotUsage =
+type SlotUsage =
   | ({ plan: 'free' } & Record<Role, SlotCount>)
   | { plan: 'pro'; devices: SlotCount };
 
@@ -22,7 +22,6 @@ type AdmissionContext = {
   session: SessionInfo;
   expectedPinHash: string;
   isPinLockedOut: boolean;
-  /** Every device that is not offline, this one included. */
   slotHolders: SlotHolder[];
   now: number;
 };
@@ -30,7 +29,15 @@ type AdmissionContext = {
 export const hasPro = ({ proExpiresAt }: SessionInfo, now: number) =>
   proExpiresAt !== null && now < proExpiresAt;
 
-/** `slotHolders` is every device that is not offline, this one included. */
+/** The controller with `deviceId`, and each of its peers that is not offline. */
+export const getSlotHolders = (
+  deviceId: string,
+  peers: (SlotHolder & { status: string })[],
+): SlotHolder[] => [
+  { deviceId, role: 'controller' },
+  ...peers.filter(({ status }) => status !== 'offline'),
+];
+
 export const getSlotUsage = (
   session: SessionInfo,
   slotHolders: SlotHolder[],

@@ -13,7 +13,7 @@ export const DEFAULT_STYLE: StageStyle = {
 
 const DEFAULT_DURATION_MS = 5 * MINUTE_MS;
 
-export type NewSession = {
+type NewSession = {
   code: string;
   name: string;
   ownerId: string;

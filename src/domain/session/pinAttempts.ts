@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from '../time';
 const MAX_FAILURE_COUNT = 5;
 const WAIT_MS = MINUTE_MS;
 
-export type PinAttempts = { failureCount: number; blockedUntil: number };
+type PinAttempts = { failureCount: number; blockedUntil: number };
 
 export const NO_PIN_ATTEMPTS: PinAttempts = {
   failureCount: 0,

@@ -114,11 +114,11 @@ export const getStageContent = (input: StageInput): StageContent => {
   const hasNote = isNoteOnStage(notes, now);
 
   const note: StageMessage | null = hasNote
-    ? { id: 'stage-notes', text: notes.text, isHighlighted: flash.isLit }
+    ? { id: 'stage-notes', text: notes.text, isHighlighted: flash.isActive }
     : null;
   const name = setup.name ?? input.deviceName;
   const showsLogo =
-    logo.visible && logo.id !== input.missingLogoId && !identify.isLit;
+    logo.visible && logo.id !== input.missingLogoId && !identify.isActive;
 
   return {
     layout: setup.layout ?? display.style.layout,
@@ -126,14 +126,14 @@ export const getStageContent = (input: StageInput): StageContent => {
     weight: display.style.weight,
     palette: createPalette(display.style, timer?.tone ?? 'normal', {
       isPaused: timer?.status === 'paused',
-      isInverted: flash.isLit && !isNoteOnStage(notes, notes.flashAt),
+      isInverted: flash.isActive && !isNoteOnStage(notes, notes.flashAt),
     }),
     isBlank: display.blank,
     isMirrored: setup.mirrored,
     logoId: showsLogo ? logo.id : null,
     timer,
     page: state.stageOptions.showPage ? state.page : null,
-    message: identify.isLit
+    message: identify.isActive
       ? { id: 'stage-identify', text: name, isHighlighted: true }
       : note,
     ...getTitles(state),

@@ -54,7 +54,7 @@ export type TextElement = PositionedElement & {
 };
 
 /** The renderer fits the image inside `rect`. */
-export type LogoElement = PositionedElement & { kind: 'logo'; logoId: string };
+type LogoElement = PositionedElement & { kind: 'logo'; logoId: string };
 
 export type StageElement =
   BoxElement | DigitsElement | TextElement | LogoElement;

@@ -1,15 +1,15 @@
 import { SECOND_MS } from '../time';
 
 /**
- * A flash starts lit, so even a restarted one stays lit for a whole phase:
+ * A flash starts with an active phase, so even a restarted one has a whole phase:
  * the rate cannot reach the photosensitivity limit of 3 a second.
  */
 const FLASH_PHASE_MS = 400;
-/** Three lit phases, with two dark ones between them. */
+/** Three active phases, with two inactive ones between them. */
 const FLASH_DURATION_MS = 5 * FLASH_PHASE_MS;
 const IDENTIFY_DURATION_MS = 3 * SECOND_MS;
 
-type SignalReading = { isLit: boolean; nextChangeAt: number | null };
+type SignalReading = { isActive: boolean; nextChangeAt: number | null };
 
 /** Alternates every `phaseMs`, for `durationMs` from `startAt`. */
 const readSignal = (
@@ -19,12 +19,12 @@ const readSignal = (
   phaseMs: number,
 ): SignalReading => {
   if (startAt === null || now === null || now >= startAt + durationMs) {
-    return { isLit: false, nextChangeAt: null };
+    return { isActive: false, nextChangeAt: null };
   }
-  if (now < startAt) return { isLit: false, nextChangeAt: startAt };
+  if (now < startAt) return { isActive: false, nextChangeAt: startAt };
   const phaseIndex = Math.floor((now - startAt) / phaseMs);
   return {
-    isLit: phaseIndex % 2 === 0,
+    isActive: phaseIndex % 2 === 0,
     nextChangeAt: startAt + (phaseIndex + 1) * phaseMs,
   };
 };

@@ -5,7 +5,7 @@ type Swatch = { label: string; color: string };
 const WHITE = { label: 'White', color: '#FFFFFF' };
 const BLACK = { label: 'Black', color: '#000000' };
 
-const INK_SWATCHES: Swatch[] = [
+const FOREGROUND_SWATCHES: Swatch[] = [
   WHITE,
   { label: 'Yellow', color: '#FFFF00' },
   { label: 'Amber', color: '#FBBF24' },
@@ -36,4 +36,4 @@ const BACKGROUND_SWATCHES: Swatch[] = [
 ];
 
 export const getSwatches = (key: ColorKey) =>
-  key === 'bg' ? BACKGROUND_SWATCHES : INK_SWATCHES;
+  key === 'bg' ? BACKGROUND_SWATCHES : FOREGROUND_SWATCHES;

@@ -16,7 +16,7 @@ const storedSessionSchema = v.object({
   }),
 });
 
-export type StoredSession = v.InferOutput<typeof storedSessionSchema>;
+type StoredSession = v.InferOutput<typeof storedSessionSchema>;
 
 // A token is for one role, so joining as a display keeps the controller's.
 type SessionKey = { code: string; role: Role };

@@ -21,10 +21,12 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
   const dispatch = useAppDispatch();
   const liveMembership = useAppSelector(selectLiveMembership);
   const sessionInfo = useAppSelector(root => root.session.state?.session);
-  const [afterLeave, setAfterLeave] = useState<{ run(): void } | null>(null);
+  const [pendingAction, setPendingAction] = useState<{ run(): void } | null>(
+    null,
+  );
 
   const runAfterLeave = (run: () => void) =>
-    liveMembership ? setAfterLeave({ run }) : run();
+    liveMembership ? setPendingAction({ run }) : run();
 
   const rejoinSession = async (session: RecentSession) => {
     const { code, pin, displayKey, role, deviceName } = session;
@@ -76,11 +78,11 @@ export const HomeScreen = ({ navigation }: ScreenProps<'Home'>) => {
       />
       <RecentSessions onOpen={openRecentSession} />
       <LeaveSessionDialog
-        visible={afterLeave !== null}
-        onCancel={() => setAfterLeave(null)}
+        visible={pendingAction !== null}
+        onCancel={() => setPendingAction(null)}
         onLeft={() => {
-          setAfterLeave(null);
-          afterLeave?.run();
+          setPendingAction(null);
+          pendingAction?.run();
         }}
       />
     </Screen>

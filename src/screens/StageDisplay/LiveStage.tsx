@@ -45,10 +45,10 @@ export const LiveStage = () => {
         role="button"
         accessibilityHint="Shows the Leave button"
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={leavePanel.show}
-        onAccessibilityEscape={leavePanel.show}
-        onLongPress={leavePanel.show}
-        onPress={leavePanel.hide}
+        onAccessibilityAction={leavePanel.showPanel}
+        onAccessibilityEscape={leavePanel.showPanel}
+        onLongPress={leavePanel.showPanel}
+        onPress={leavePanel.hidePanel}
         style={styles.fill}
       >
         <StageView
@@ -67,7 +67,7 @@ export const LiveStage = () => {
         ]}
       >
         {leavePanel.isVisible ? (
-          <LeavePanel onClose={leavePanel.hide} />
+          <LeavePanel onClose={leavePanel.hidePanel} />
         ) : (
           !state.display.blank && <LeaveHint />
         )}

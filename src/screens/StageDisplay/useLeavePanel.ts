@@ -8,8 +8,8 @@ const AUTO_HIDE_DELAY_MS = 10 * SECOND_MS;
 /** Android Back shows the panel rather than leaving. It hides by itself. */
 export const useLeavePanel = () => {
   const [isVisible, setIsVisible] = useState(false);
-  const show = useCallback(() => setIsVisible(true), []);
-  useAndroidBack(show);
+  const showPanel = useCallback(() => setIsVisible(true), []);
+  useAndroidBack(showPanel);
 
   useEffect(() => {
     if (!isVisible) return;
@@ -20,7 +20,7 @@ export const useLeavePanel = () => {
 
   return {
     isVisible,
-    show,
-    hide: () => setIsVisible(false),
+    showPanel,
+    hidePanel: () => setIsVisible(false),
   };
 };
