@@ -136,6 +136,13 @@ test('reads short durations under an “m:ss” heading as seconds', () => {
   expect(readMinutes(text)[0]).toEqual(['A', 0.5]);
 });
 
+test('reads rising durations in hours before the titles as durations', () => {
+  expect(readMinutes('1h30,A\n2h,B')).toEqual([
+    ['A', 90],
+    ['B', 120],
+  ]);
+});
+
 test('reads song lengths that happen to rise as durations', () => {
   expect(readMinutes('A,3:12\nB,3:30\nC,4:06')).toEqual([
     ['A', 3.2],

@@ -74,6 +74,9 @@ export const classifyTimes = (
   }
 
   const isDaytime = firstMs >= EARLIEST_DAYTIME_MS;
+  // "1h30" is on the 24-hour clock, where it would be a time at night.
+  if (!isDaytime && values.every(value => /^\d ?h/i.test(value)))
+    return 'duration';
   return isStartExpected
     ? classifyBeforeTitles(times, isDaytime)
     : classifyAfterTitles(times, isDaytime);

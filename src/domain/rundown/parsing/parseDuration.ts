@@ -14,7 +14,7 @@ const SECONDS = `(?:se[cgk][ou]nd[a-z]{0,2}|secs?|sek|s|秒|["”]|''|′′)\\.
 const JOINER = ' ?(?:and )?';
 
 /** A planned duration is an estimate anyway, so the prefix changes nothing. */
-export const APPROXIMATION = '(?:~|\\b(?:approx|ca)\\b\\.?) ?';
+export const APPROXIMATION = '(?:~|\\b(?:about|approx|ca)\\b\\.?) ?';
 
 const LEADING_APPROXIMATION = new RegExp(`^${APPROXIMATION}`);
 const BARE_NUMBER = new RegExp(`^${NUMBER}$`);

@@ -1,4 +1,5 @@
-import { isBareNumber, parseDuration } from './parseDuration';
+import { findMistypedDuration, findPartialDuration } from './lineErrors';
+import { isBareNumber } from './parseDuration';
 import { isTimeText, parseTimeRange } from './parseTimeOfDay';
 import { quoteValue } from './quoteValue';
 import { getCell, type Row } from './row';
@@ -9,12 +10,7 @@ export const LIST_TITLE_INDEX = 1;
 
 /** Few titles end this way, whereas "John 3:16" and "Roaring 20s" are common. */
 const EXPLICIT_TIME = /(min|minute|sec|hour|hr)s?\.?$|\dh ?\d|[ap]\.?m\.?$/i;
-const AFTER_LAST_SEPARATOR = /^.+(?: [-–—] |: | \()([^()]+)\)?$/;
-const ENDS_IN_UNIT = /(^|[\d ])(mins?|minutes|secs?|hrs?)\.?$/i;
-const MISTYPED_TIME =
-  /^(?!\d{4}$)(?:[-~]?\d[\d:.,-]* ?[a-z]{0,3}\??|tb[acd]|\?+)$/i;
 
-/** "Python in 10 minutes" may be a whole title, despite its unit. */
 const isCertain = ({ text, rest, isSeparated }: LineTime) =>
   isSeparated || (EXPLICIT_TIME.test(text) && !/ in$/i.test(rest));
 
@@ -26,15 +22,6 @@ const readLine = (row: Row, index: number) =>
   row.cells.length === 1 && / {2}[\d.,]{1,8}$/.test(row.text)
     ? getCell(row, index).replace(/ (?=[\d.,]+$)/, ' - ')
     : getCell(row, index);
-
-/** The error for a line that ends in a failed attempt at a duration. */
-const findMistypedDuration = (title: string, isTimedList: boolean) => {
-  const ending = AFTER_LAST_SEPARATOR.exec(title.slice(-100))?.[1] ?? '';
-  const isAttempt =
-    ENDS_IN_UNIT.test(ending) || (isTimedList && MISTYPED_TIME.test(ending));
-  const duration = parseDuration(ending);
-  return isAttempt && !duration.ok ? duration.message : undefined;
-};
 
 /**
  * Turns the lines in column `index` into rows of three cells: the time before
@@ -75,6 +62,7 @@ export const splitList = (rows: Row[], index: number): Row[] => {
       return {
         ...row,
         cells: [leadingText, prefix + trailing.rest, trailing.text],
+        error: row.error ?? findPartialDuration(trailing),
       };
     }
 
@@ -85,10 +73,12 @@ export const splitList = (rows: Row[], index: number): Row[] => {
         : ['', title, leading.text];
       return { ...row, cells };
     }
-    const doubtfulTime = title === text ? (trailing ?? leading) : undefined;
+    // A dash at the end says that the whole line is a title.
+    if (title !== text) return { ...row, cells: ['', title, ''] };
+    const ambiguousTime = trailing ?? leading;
     const error =
-      doubtfulTime && hasTrailingTimes
-        ? `${quoteValue(doubtfulTime.text)} could be a duration or part of the title. End the line with a dash, then the duration if it has one.`
+      ambiguousTime && hasTrailingTimes
+        ? `${quoteValue(ambiguousTime.text)} could be a duration or part of the title. End the line with a dash, then the duration if it has one.`
         : findMistypedDuration(title, hasTrailingTimes);
     return { ...row, cells: ['', title, ''], error: row.error ?? error };
   });
