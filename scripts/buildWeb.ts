@@ -3,7 +3,8 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { brotliCompressSync } from 'node:zlib';
+import { gzipAsync } from '@gfx/zopfli';
 import { build, type BuildOptions } from 'esbuild';
 import subsetFont from 'subset-font';
 import { minify } from 'terser';
@@ -17,7 +18,7 @@ const REPOSITORY_ROOT = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'web/dist');
 const COMPRESSIBLE_EXTENSIONS = ['.js', '.css', '.svg'];
 const STAGE_CHARACTERS = '0123456789:+/- ';
-const CODE_CHARACTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const CODE_CHARACTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
 
 const assetUrls = new Map<string, string>();
 
@@ -25,7 +26,7 @@ const readSource = (relativePath: string) =>
   readFileSync(path.join(REPOSITORY_ROOT, relativePath));
 
 /** A running server reads the directory, so a file must appear complete. */
-const writeOutput = (relativePath: string, contents: string | Buffer) => {
+const writeOutput = (relativePath: string, contents: string | Uint8Array) => {
   const filePath = path.join(OUTPUT_DIRECTORY, relativePath);
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
   mkdirSync(path.dirname(filePath), { recursive: true });
@@ -33,13 +34,14 @@ const writeOutput = (relativePath: string, contents: string | Buffer) => {
   renameSync(temporaryPath, filePath);
 };
 
-const writeAsset = (assetName: string, contents: string | Buffer) => {
+const writeAsset = async (assetName: string, contents: string | Buffer) => {
   const { name, ext } = path.parse(assetName);
   const hash = createHash('sha256').update(contents).digest('hex').slice(0, 10);
   const url = `/assets/${name}-${hash}${ext}`;
   writeOutput(url, contents);
   if (COMPRESSIBLE_EXTENSIONS.includes(ext)) {
-    writeOutput(`${url}.gz`, gzipSync(contents, { level: 9 }));
+    // Plain HTTP gets no Brotli, and Zopfli's gzip is 3% smaller than zlib's.
+    writeOutput(`${url}.gz`, await gzipAsync(contents, {}));
     writeOutput(`${url}.br`, brotliCompressSync(contents));
   }
   assetUrls.set(assetName, url);
@@ -118,18 +120,18 @@ const bundleStyles = () =>
   });
 
 const buildWeb = async () => {
-  writeAsset('icon.svg', readSource('src/assets/icon.svg'));
-  writeAsset('chime.wav', readSource('src/assets/sounds/chime.wav'));
-  writeAsset(
+  await writeAsset('icon.svg', readSource('src/assets/icon.svg'));
+  await writeAsset('chime.wav', readSource('src/assets/sounds/chime.wav'));
+  await writeAsset(
     'barlow-bold.woff2',
     await createFontSubset('Bold', STAGE_CHARACTERS + CODE_CHARACTERS),
   );
-  writeAsset(
+  await writeAsset(
     'barlow-medium.woff2',
     await createFontSubset('Medium', STAGE_CHARACTERS),
   );
-  writeAsset('main.css', resolveAssetUrls(await bundleStyles()));
-  writeAsset('main.js', await bundleScript());
+  await writeAsset('main.css', resolveAssetUrls(await bundleStyles()));
+  await writeAsset('main.js', await bundleScript());
   const page = readSource('web/index.html').toString().replace(/^ +/gm, '');
   writeOutput('index.html', resolveAssetUrls(page));
 };

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { setPage } from '../../src/domain/changes/pageChanges';
+import { setStyle } from '../../src/domain/changes/stageChanges';
 import { startTimer } from '../../src/domain/changes/timerChanges';
 import { TEST_PIN } from '../support/clientDevice';
 import { chromiumOptions } from './support/chromium';
@@ -100,10 +101,15 @@ for (const [encoding, toUrl] of [
   ['Brotli', String],
   ['gzip', toLanUrl],
 ] as const) {
-  test(`a cold load with ${encoding} is within 40 kB, fonts and headers included`, async ({
+  test(`a cold load with ${encoding} is within 40 kB, both fonts and headers included`, async ({
     host,
     openBrowser,
   }) => {
+    // The regular weight is the largest load: the join screen uses the bold one.
+    const { display, timer } = host.device.state!;
+    host.applyChanges(
+      setStyle({ ...display.style, weight: 'regular' }, timer.warnAtMs),
+    );
     const page = await openBrowser('about:blank');
     const session = await page.context().newCDPSession(page);
     let byteCount = 0;
@@ -112,7 +118,11 @@ for (const [encoding, toUrl] of [
       event => (byteCount += event.encodedDataLength),
     );
     await session.send('Network.enable');
+    const regularFont = page.waitForEvent('requestfinished', request =>
+      request.url().includes('barlow-medium'),
+    );
     await page.goto(toUrl(host.displayLink), { waitUntil: 'networkidle' });
+    await regularFont;
     await waitForLiveStage(page);
     test
       .info()
