@@ -14,6 +14,8 @@ export type Runtime = {
   getWallTime(): number;
   /** Milliseconds from an arbitrary origin. Never steps, but stops in sleep. */
   getMonotonicTime(): number;
+  /** True where sleep can begin with no move to the background. */
+  canSleepInForeground?: boolean;
   /** From a cryptographically secure source. */
   getRandomBytes(byteCount: number): Uint8Array;
   openSocket(url: string): Socket;

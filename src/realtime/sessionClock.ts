@@ -6,7 +6,10 @@ const STEP_THRESHOLD_MS = 250;
 const MAX_HOLD_MS = 1000;
 
 type ClockOptions = {
-  runtime: Pick<Runtime, 'getWallTime' | 'getMonotonicTime'>;
+  runtime: Pick<
+    Runtime,
+    'getWallTime' | 'getMonotonicTime' | 'canSleepInForeground'
+  >;
   timer: Timer;
   storedOffsetMs: number | null;
   onOffsetChange(offsetMs: number): void;
@@ -55,8 +58,9 @@ export const createSessionClock = ({
     clockGapMs += stepMs;
     if (Math.abs(stepMs) < STEP_THRESHOLD_MS) return;
     // Sleep stops the monotonic clock, so it looks like a forward step. It is
-    // the one case where the wall clock is right, and needs the background.
-    const canBeSleep = stepMs > 0 && !isForeground;
+    // the one case where the wall clock is right.
+    const canBeSleep =
+      stepMs > 0 && (!isForeground || runtime.canSleepInForeground);
     if (offsetMs !== null && !canBeSleep) offsetMs -= Math.round(stepMs);
     samples = [];
     isMeasured = false;

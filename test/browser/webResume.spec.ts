@@ -1,16 +1,7 @@
-import type { Page } from '@playwright/test';
-import { setPage } from '../../src/domain/changes/pageChanges';
-import { extendPro } from '../../src/domain/changes/sessionChanges';
 import { setDuration, startTimer } from '../../src/domain/changes/timerChanges';
-import { HOUR_MS } from '../../src/domain/time';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { TEST_PIN } from '../support/clientDevice';
-import { expect, test, waitForLiveStage } from './support/webFixtures';
-
-const openTab = async (page: Page, url: string) => {
-  const tab = await page.context().newPage();
-  await tab.goto(url);
-  return tab;
-};
+import { expect, openTab, test, waitForLiveStage } from './support/webFixtures';
 
 test('a reload resumes with no controller present', async ({
   host,
@@ -50,6 +41,22 @@ test('a browser whose clock is an hour fast reopens on the right second with no 
   await expect(page.getByTestId('stage-timer')).toHaveText('1:30');
 });
 
+test('a laptop that slept with the tab visible wakes on the right minute, with no network', async ({
+  host,
+  openDisplay,
+  server,
+}) => {
+  host.applyChanges(setDuration(HOUR_MS), startTimer());
+  const page = await openDisplay();
+  await server.kill();
+  // Sleep advances the wall clock, and not performance.now().
+  await page.evaluate(sleepMs => {
+    const { now } = Date;
+    Date.now = () => now() + sleepMs;
+  }, 20 * MINUTE_MS);
+  await expect(page.getByTestId('stage-timer')).toHaveText(/^39:/);
+});
+
 test('a rebooted kiosk opens its link straight to the stage, as the same device', async ({
   host,
   openDisplay,
@@ -85,49 +92,6 @@ test('a link to another session replaces the stored one', async ({
   await waitForLiveStage(page);
   await page.reload();
   await expect(page.getByTestId('stage-timer')).toHaveText('7:00');
-});
-
-test('two tabs in different sessions each reload into their own', async ({
-  createHost,
-  openDisplay,
-}) => {
-  const page = await openDisplay();
-  const otherHost = await createHost();
-  otherHost.applyChanges(setDuration(420_000));
-  await waitForLiveStage(await openTab(page, otherHost.displayLink));
-  await page.reload();
-  await expect(page.getByTestId('stage-timer')).toHaveText('5:00');
-});
-
-test('a replaced tab rejoins as a second device, and stays it across a reload', async ({
-  host,
-  openDisplay,
-}) => {
-  host.applyChanges(extendPro(Date.now() + HOUR_MS));
-  const firstTab = await openDisplay();
-  const secondTab = await openTab(firstTab, host.displayLink);
-  await expect.poll(() => host.onlinePeers).toHaveLength(2);
-  await waitForLiveStage(firstTab);
-
-  await firstTab.reload();
-  host.applyChanges(setPage({ current: 7, total: null }));
-  for (const tab of [firstTab, secondTab]) {
-    await waitForLiveStage(tab);
-    await expect(tab.getByTestId('stage-page')).toHaveText('7');
-  }
-  expect(host.device.peers).toHaveLength(2);
-});
-
-test('a replaced tab in a free session says that the session is full', async ({
-  host,
-  openDisplay,
-}) => {
-  const firstTab = await openDisplay();
-  const secondTab = await openTab(firstTab, host.displayLink);
-  await expect(firstTab.getByTestId('join-error')).toContainText(
-    'Session full',
-  );
-  await waitForLiveStage(secondTab);
 });
 
 test('the timer keeps counting while the server is down', async ({

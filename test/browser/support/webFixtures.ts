@@ -67,6 +67,13 @@ export const waitForLiveStage = async (page: Page) => {
   await expect(page.getByTestId('connection-tag')).toBeHidden();
 };
 
+/** Opens `url` in the browser that holds `page`. */
+export const openTab = async (page: Page, url: string) => {
+  const tab = await page.context().newPage();
+  await tab.goto(url);
+  return tab;
+};
+
 /** Headless Chromium never hides a tab, so this stands in for the browser. */
 export const setTabHidden = (page: Page, isHidden: boolean) =>
   page.evaluate(value => {
