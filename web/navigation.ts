@@ -15,7 +15,11 @@ import {
   type DisplaySession,
 } from './session/displaySession';
 import { reportHealth } from './session/health';
-import { assignTabIdentity, createMembership } from './session/identity';
+import {
+  assignTabIdentity,
+  createMembership,
+  createRetryMembership,
+} from './session/membership';
 import {
   readMembership,
   removeMembership,
@@ -36,7 +40,8 @@ export const joinWithLink = (link: JoinLink) => {
 };
 
 /** Chooses what follows a session whose client has stopped for good. */
-const handleFinalStatus = ({ status, membership }: DisplaySession) => {
+const handleFinalStatus = (session: DisplaySession) => {
+  const { status, membership } = session;
   const { code } = membership;
   if (status.phase === 'replaced') {
     return openDisplay(assignTabIdentity(membership));
@@ -48,7 +53,7 @@ const handleFinalStatus = ({ status, membership }: DisplaySession) => {
     return openJoinForm({ code, notice: DENIAL_MESSAGES.pin });
   }
   showStatusScreen(code, {
-    onRetry: () => openDisplay(membership),
+    onRetry: () => openDisplay(createRetryMembership(session)),
     onCancel: () => openJoinForm(),
   })(status);
 };

@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import type { JoinLink } from '../../src/domain/input/joinLink';
 import { generateDeviceSecret } from '../../src/domain/session/joinCredentials';
 import { defineDocument } from '../storage/documents';
 import type { Membership } from '../storage/memberships';
@@ -14,7 +13,7 @@ const storedSecret = defineDocument(
   v.pipe(v.string(), v.regex(UUID_V4_PATTERN)),
 );
 
-const generateSecret = () =>
+export const generateSecret = () =>
   generateDeviceSecret(browserRuntime.getRandomBytes);
 
 export const loadDeviceSecret = ({ tabSecret }: Membership) => {
@@ -27,21 +26,3 @@ export const loadDeviceSecret = ({ tabSecret }: Membership) => {
 /** Differs between browsers, so that the operator can tell them apart. */
 export const getDeviceName = (deviceId: string) =>
   `Browser ${deviceId.slice(0, 4).toUpperCase()}`;
-
-export const createMembership = (link: JoinLink): Membership => ({
-  ...link,
-  tabSecret: null,
-  resumeData: {
-    sessionToken: null,
-    publicUrl: null,
-    clockOffsetMs: null,
-    signedState: null,
-  },
-});
-
-/** Keeps the state and clock offset. The token belongs to the old identity. */
-export const assignTabIdentity = (membership: Membership): Membership => ({
-  ...membership,
-  tabSecret: generateSecret(),
-  resumeData: { ...membership.resumeData, sessionToken: null },
-});
