@@ -95,12 +95,12 @@
           </svg>
           Continue in browser
         </button>
-        <a class="button secondary" data-part="open-app">
+        <button class="button secondary" data-part="open-app">
           <svg class="icon" viewBox="0 0 24 24">
             <use xlink:href="#icon-phone" />
           </svg>
           Open in app
-        </a>
+        </button>
         <p class="caption centered" data-part="explanation"></p>
         {{if or .AppStoreURL .PlayStoreURL}}
         <nav class="stores" aria-label="Get the app">

@@ -9,8 +9,9 @@ export const showLandingScreen = (link: JoinLink, onContinue: () => void) => {
   const card = cloneTemplate('landing');
   getPart(card, 'code').textContent = link.code;
   getPart(card, 'continue').onclick = onContinue;
-  getPart<HTMLAnchorElement>(card, 'open-app').href =
-    `wingcue://join?${formatJoinQuery(link)}`;
+  // Not a link: a browser shows the href, and so the PIN, on hover or focus.
+  getPart(card, 'open-app').onclick = () =>
+    location.assign(`wingcue://join?${formatJoinQuery(link)}`);
   getPart(card, 'explanation').textContent =
     link.pin === null
       ? 'A display-only link can’t take control.'

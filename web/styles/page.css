@@ -128,6 +128,7 @@
   min-height: 2.8em;
   margin-top: 0.25rem;
   color: var(--textSecondary);
+  text-wrap: balance;
 }
 
 .icon-tile {
