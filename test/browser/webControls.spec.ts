@@ -100,3 +100,21 @@ test('a browser with no wake lock shows one hint', async ({ openDisplay }) => {
   await waitForLiveStage(page);
   expect(await hint.count()).toBe(0);
 });
+
+test('a refused wake lock is requested again at the next gesture', async ({
+  openDisplay,
+}) => {
+  const page = await openDisplay({
+    initScript: () => {
+      navigator.wakeLock.request = async () => {
+        if (window.event?.type !== 'click') {
+          throw new DOMException('No user gesture', 'NotAllowedError');
+        }
+        window.holdsWakeLock = true;
+        return { release: async () => {} };
+      };
+    },
+  });
+  await page.getByTestId('stage').click();
+  expect(await page.evaluate(() => window.holdsWakeLock)).toBe(true);
+});
