@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { isDisplay } from '../domain/devices/device';
 import { getReceipt } from '../domain/devices/receipt';
+import { isMergedState, isNewerVersion } from '../domain/session/merge';
 import type { SessionState, StateVersion } from '../domain/session/types';
 import { SECOND_MS } from '../domain/time';
 import { selectIsOnline } from '../redux/session/selectors';
@@ -26,10 +27,15 @@ const useOverdueVersion = ({ revision, updatedBy }: StateVersion) => {
   return overdueVersion;
 };
 
-/** Not the section's stamp, which a merge carries into a later revision. */
+/**
+ * Every version from this state up to the current one holds the note. A merge
+ * moves it forward, since the other branch's versions can lack the note.
+ */
 const useFirstStateWithNote = (state: SessionState) => {
   const [firstState, setFirstState] = useState(state);
-  if (firstState.notes.shownAt !== state.notes.shownAt) setFirstState(state);
+  const isNewNote = firstState.notes.shownAt !== state.notes.shownAt;
+  const isNewMerge = isMergedState(state) && isNewerVersion(state, firstState);
+  if (isNewNote || isNewMerge) setFirstState(state);
   return firstState;
 };
 
@@ -44,8 +50,7 @@ export const useReceipt = () => {
 
   if (!isOnline) return null;
   return getReceipt({
-    display: state.display,
-    logo: state.logo,
+    state,
     displays,
     noteVersion: isNoteShown ? firstStateWithNote : null,
     overdueVersion,

@@ -64,6 +64,10 @@ export const createAdmittedSession = (
       case 'pong':
         clockSync.handlePong(message);
         break;
+      case 'snapshot_request':
+        // A returning controller has missed the receipts sent in its absence.
+        if (message.role === 'controller') presence.sendPresence();
+        break;
       case 'snapshot':
         if (!wasDenied || message.role === 'controller')
           isAwaitingPeers = false;

@@ -93,3 +93,20 @@ test('an operator feels another operator’s note, but not their own', async () 
   await showNoteText(backup, 'Speak up');
   expect(host.services.feedback.cues).toEqual(['note']);
 });
+
+test('an operator feels a note that their own merge brings', async () => {
+  const { host, addDevice } = await startSessionWithLectern();
+  const backup = await addDevice('Controller');
+  await host.press('Manage devices');
+  await host.press('Vibrate on cues', 'switch');
+  await host.press('Back');
+  backup.link.setFaults({
+    uplink: { delayMs: 500 },
+    downlink: { delayMs: 1000 },
+  });
+  await showNoteText(backup, 'Speak up');
+  await host.press('Next');
+  await host.press('Next');
+  await advanceTime(2000);
+  expect(host.services.feedback.cues).toEqual(['note']);
+});

@@ -98,3 +98,35 @@ test('an offline controller claims no receipt', async () => {
   await goOffline(host);
   expect(host.view.queryByText('On Lectern')).toBeNull();
 });
+
+test('a display that stops responding loses its receipt', async () => {
+  const { host, lectern } = await startSessionWithLectern();
+  await showNoteText(host, 'Wrap up');
+  await goOffline(lectern);
+  await advanceTime(16_000, 1000);
+  expect(host.view.getByText('Lectern is not responding')).toBeOnTheScreen();
+});
+
+test('a newer revision that lacks the note is not a receipt', async () => {
+  const { host, lectern, addDevice } = await startSessionWithLectern();
+  const backup = await addDevice('Controller');
+  host.link.setFaults({
+    uplink: { delayMs: 1500 },
+    downlink: { delayMs: 200 },
+  });
+  await showNoteText(host, 'Wrap up');
+  await backup.press('Next');
+  await backup.press('Next');
+  await advanceTime(500);
+  expect(lectern.view.queryByText('Wrap up')).toBeNull();
+  expect(host.view.getByText('Sending…')).toBeOnTheScreen();
+});
+
+test('a returning controller gets the receipt before the next heartbeat', async () => {
+  const { host, addDevice } = await startSessionWithLectern();
+  const backup = await addDevice('Controller');
+  await goOffline(host);
+  await showNoteText(backup, 'Wrap up');
+  await reconnect(host);
+  expect(host.view.getByText('On Lectern')).toBeOnTheScreen();
+});

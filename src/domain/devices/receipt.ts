@@ -7,7 +7,8 @@ export type Receipt = {
   text: string;
 };
 
-type ReceiptInput = Pick<SessionState, 'display' | 'logo'> & {
+type ReceiptInput = {
+  state: SessionState;
   displays: Device[];
   /** The first state with the visible note, or null if no note is visible. */
   noteVersion: StateVersion | null;
@@ -26,13 +27,19 @@ const formatNames = (displays: Device[]) =>
     ? displays.map(({ name }) => name).join(' and ')
     : formatDisplays(displays);
 
+const createWarning = (displays: Device[], condition: string): Receipt => {
+  const verb = displays.length === 1 ? 'is' : 'are';
+  const text = `${formatDisplays(displays)} ${verb} ${condition}`;
+  return { kind: 'missing', text };
+};
+
 /** What the Notes card says about the displays, or null if nothing. */
 export const getReceipt = (input: ReceiptInput): Receipt | null => {
-  const { noteVersion, overdueVersion } = input;
-  if (noteVersion && input.display.blank) {
+  const { state, noteVersion, overdueVersion } = input;
+  if (noteVersion && state.display.blank) {
     return { kind: 'hidden', text: 'Hidden by Blank' };
   }
-  if (noteVersion && input.logo.visible) {
+  if (noteVersion && state.logo.visible) {
     return { kind: 'hidden', text: 'Hidden by the logo' };
   }
 
@@ -43,18 +50,23 @@ export const getReceipt = (input: ReceiptInput): Receipt | null => {
   const lateDisplays = displays.filter(
     display => overdueVersion && isBehind(display, overdueVersion),
   );
-  if (lateDisplays.length > 0) {
-    const verb = lateDisplays.length === 1 ? 'is' : 'are';
-    const text = `${formatDisplays(lateDisplays)} ${verb} behind`;
-    return { kind: 'missing', text };
-  }
+  if (lateDisplays.length > 0) return createWarning(lateDisplays, 'behind');
 
   if (noteVersion === null) return null;
   if (displays.length === 0) {
     return { kind: 'missing', text: 'Not on any display' };
   }
+  // Its last receipt is no proof: the screen may have lost power since.
+  const staleDisplays = displays.filter(({ status }) => status === 'stale');
+  if (staleDisplays.length > 0) {
+    return createWarning(staleDisplays, 'not responding');
+  }
+  // A version newer than `state` is one whose content this device has not seen.
   const displaysWithNote = displays.filter(
-    display => display.version !== null && !isBehind(display, noteVersion),
+    ({ version }) =>
+      version !== null &&
+      !isNewerVersion(noteVersion, version) &&
+      !isNewerVersion(version, state),
   );
   return displaysWithNote.length === 0
     ? { kind: 'pending', text: 'Sending…' }

@@ -88,3 +88,7 @@ export const mergeStates = (
     sectionVersions,
   };
 };
+
+/** A change stamps a section with its revision, and a merge stamps none. */
+export const isMergedState = ({ revision, sectionVersions }: SessionState) =>
+  Object.values(sectionVersions).every(stamp => stamp.revision !== revision);

@@ -1,4 +1,5 @@
 import type { Cue, CueObservation } from '../../domain/cues/cues';
+import { isMergedState } from '../../domain/session/merge';
 import type { AppThunk } from '../thunk';
 import { getSessionTime } from './clientThunks';
 import { selectIsOnline } from './selectors';
@@ -18,7 +19,10 @@ export const playCue =
   (cue: Cue): AppThunk =>
   (_dispatch, getState, { api, services: { feedback } }) => {
     const { settings, session } = getState();
-    if (cue === 'note' && session.state?.updatedBy === api.deviceId) return;
+    const { state } = session;
+    const isOwnChange =
+      state?.updatedBy === api.deviceId && !isMergedState(state);
+    if (cue === 'note' && isOwnChange) return;
     if (settings.vibrationCues) feedback.vibrateCue(cue);
     if (settings.chimeCues) feedback.playChime();
   };
