@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setLogo } from '../../src/domain/changes/stageChanges';
+import { goOffline, reconnect } from '../support/deviceScreens';
 import { flushPendingWork } from '../support/fakeTime';
 import { startSession } from '../support/testNetwork';
 
@@ -41,6 +42,23 @@ test('an uploaded logo is in the state, and not shown yet', async () => {
   const { host, upload } = await startUpload();
   await respond(upload, 201, { id: LOGO_ID });
   expect(host.state.logo).toEqual({ id: LOGO_ID, visible: false });
+});
+
+test('an upload that ends before the socket reconnects is kept', async () => {
+  const { host, upload } = await startUpload();
+  await goOffline(host);
+  await respond(upload, 201, { id: LOGO_ID });
+  await reconnect(host);
+  expect(host.state.logo.id).toBe(LOGO_ID);
+});
+
+test('Cancel discards an upload that is waiting for the socket', async () => {
+  const { host, upload } = await startUpload();
+  await goOffline(host);
+  await respond(upload, 201, { id: LOGO_ID });
+  await host.press('Cancel');
+  await reconnect(host);
+  expect(host.state.logo.id).toBeNull();
 });
 
 test.each([

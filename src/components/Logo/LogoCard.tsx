@@ -53,7 +53,9 @@ export const LogoCard = () => {
         <View style={styles.row}>
           <View style={styles.progress}>
             <AppText variant="labelSmall" tabular>
-              Uploading {Math.round(upload.fraction * 100)}%
+              {isOnline
+                ? `Uploading ${Math.round(upload.fraction * 100)}%`
+                : 'Reconnecting…'}
             </AppText>
             <ProgressBar label="Logo upload" fraction={upload.fraction} />
           </View>

@@ -6,6 +6,7 @@ import { useAbortableRequest } from '../../hooks/useAbortableRequest';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useAppSelector } from '../../hooks/useRedux';
 import { useServices } from '../../hooks/useServices';
+import { useWaitUntilOnline } from '../../hooks/useWaitUntilOnline';
 
 type LogoUpload =
   | { status: 'idle' }
@@ -26,6 +27,7 @@ const FAILURE_MESSAGES = {
 export const useLogoUpload = () => {
   const { images, serverUrl } = useServices();
   const changeSession = useChangeSession();
+  const waitUntilOnline = useWaitUntilOnline();
   const sessionToken = useAppSelector(
     root => root.session.resumeData.sessionToken,
   );
@@ -50,7 +52,10 @@ export const useLogoUpload = () => {
         signal,
         onProgress,
       });
-      changeSession(setLogo({ id }));
+      // The picker can suspend the app, and the upload can end before the
+      // socket has reconnected.
+      await waitUntilOnline(signal);
+      if (!signal.aborted) changeSession(setLogo({ id }));
       setUpload({ status: 'idle' });
     } catch (error) {
       const message = describeApiError(error, FAILURE_MESSAGES);
