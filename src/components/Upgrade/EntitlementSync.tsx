@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { getProExpiry } from '../../domain/entitlement';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -12,7 +13,7 @@ export const EntitlementSync = () => {
   const dispatch = useAppDispatch();
   const { billing, lifecycle } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const entitlement = useAppSelector(root => root.entitlement);
+  const ownExpiry = useAppSelector(root => getProExpiry(root.entitlement));
   const sessionExpiry = useAppSelector(
     root => root.session.state?.session.proExpiresAt ?? 0,
   );
@@ -33,7 +34,7 @@ export const EntitlementSync = () => {
   // Depends on sessionExpiry, which a merge with a concurrent change can lower.
   useEffect(() => {
     if (isOnline) dispatch(grantProToSession());
-  }, [dispatch, entitlement, isOnline, sessionExpiry]);
+  }, [dispatch, isOnline, ownExpiry, sessionExpiry]);
 
   return null;
 };
