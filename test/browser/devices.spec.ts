@@ -1,4 +1,4 @@
-import { createSession, pressButton } from './support/flows';
+import { createSession, joinSession, pressButton } from './support/flows';
 import { expect, test } from './support/peerFixture';
 
 test('a receipt and a low-battery alert move no control', async ({
@@ -45,4 +45,18 @@ test('Show takes the focus away, so that a pedal turns pages again', async ({
       timeout: 1000,
     });
   }).toPass({ timeout: 15_000 });
+});
+
+test('New code disconnects a display of the old session', async ({
+  openDevice,
+}) => {
+  const host = await openDevice();
+  const display = await openDevice();
+  await joinSession(display, await createSession(host), 'Display');
+  await expect(display.getByTestId('stage-timer')).toHaveText('5:00');
+
+  await pressButton(host, 'Manage devices');
+  await pressButton(host, 'New code');
+  await pressButton(host, 'Get new code');
+  await expect(display.getByText('Disconnected by the host')).toBeVisible();
 });
