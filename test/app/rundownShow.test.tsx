@@ -14,6 +14,14 @@ test('the Controller has no segment controls without a rundown', async () => {
   expect(host.view.queryByRole('button', { name: 'Next segment' })).toBeNull();
 });
 
+test('the current title replaces the timer’s end time', async () => {
+  const { host } = await startSession();
+  await host.applyChange(appendText(THREE_SEGMENTS));
+  await host.applyChange(loadByTitle('Welcome'));
+  expect(host.view.getByText('1 of 3 · Welcome')).toBeVisible();
+  expect(host.view.queryByText(/^Ends at/)).toBeNull();
+});
+
 test('Load puts the title and an idle timer on the stage', async () => {
   const { host, addDevice } = await openRundown();
   const display = await addDevice('Display');

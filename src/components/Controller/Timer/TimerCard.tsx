@@ -21,7 +21,10 @@ export const TimerCard = ({ isEnlarged }: TimerCardProps) => {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
-    <Card overline={segmentLabel ?? 'Timer'} headerRight={<TimerStatusLine />}>
+    <Card
+      overline={segmentLabel ?? 'Timer'}
+      headerRight={<TimerStatusLine hasSegment={segmentLabel !== null} />}
+    >
       <TimerReadout
         isEnlarged={isEnlarged}
         trailing={

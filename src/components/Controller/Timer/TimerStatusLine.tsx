@@ -34,14 +34,20 @@ const getStatusChip = ({
   }
 };
 
-export const TimerStatusLine = () => {
+type TimerStatusLineProps = { hasSegment: boolean };
+
+export const TimerStatusLine = ({ hasSegment }: TimerStatusLineProps) => {
   const reading = useTimerStatus();
   const clockFormat = useDeviceClockFormat();
   const { timer, status } = reading;
+  // A segment's title needs the width, unless the end time is the timer's target.
+  const showsEndTime = hasSegment
+    ? timer.mode === 'target'
+    : isCountingDown(timer);
 
   return (
     <>
-      {timer.endAt !== null && isCountingDown(timer) && (
+      {timer.endAt !== null && showsEndTime && (
         <AppText
           variant="caption"
           tone="textSecondary"
