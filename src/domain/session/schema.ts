@@ -26,7 +26,9 @@ const defineText = (minLength: number, maxLength: number) =>
   v.pipe(
     v.string(),
     v.minLength(minLength),
-    v.check(text => countCodePoints(text) <= maxLength),
+    v.check(
+      text => text.length <= maxLength || countCodePoints(text) <= maxLength,
+    ),
   );
 
 const integer = v.pipe(v.number(), v.safeInteger());
