@@ -5,6 +5,7 @@ import {
   getTimerDigits,
   pickValue,
   pressInOrder,
+  pickValue,
 } from '../support/controllerSteps';
 import { advanceTime } from '../support/fakeTime';
 import { createTestNetwork, startSession } from '../support/testNetwork';
@@ -101,7 +102,8 @@ test('5. Overtime display', async () => {
 test('6. Auto-hide notes', async () => {
   const { host, display } = await startWithDisplay();
   await host.press('Auto-hide: Off');
-  await host.press('10 s', 'radio');
+  pickValue(host, 'Hide after', 10);
+  await host.press('Done');
   host.typeText('Note', 'Two minutes left');
   await host.press('Show');
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { lightColors } from '../../src/constants/themeColors';
 import { showNote } from '../../src/domain/changes/noteChanges';
-import { getButton, pressInOrder } from '../support/controllerSteps';
+import { getButton, pickValue, pressInOrder } from '../support/controllerSteps';
 import { advanceTime } from '../support/fakeTime';
 import { startSession } from '../support/testNetwork';
 
@@ -84,7 +84,8 @@ describe('the draft', () => {
 describe('auto-hide', () => {
   const showFor10Seconds = async host => {
     await host.press('Auto-hide: Off');
-    await host.press('10 s', 'radio');
+    pickValue(host, 'Hide after', 10);
+    await host.press('Done');
     await showDraft(host, 'Wrap up');
   };
 

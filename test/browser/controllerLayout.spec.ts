@@ -42,7 +42,8 @@ test('no label or banner moves a control', async ({ openDevice, server }) => {
   const page = await openDevice();
   await createSession(page);
   await pressButton(page, 'Auto-hide: Off');
-  await page.getByRole('radio', { name: '60 s' }).click();
+  await page.getByLabel('Hide after').selectOption('60');
+  await pressButton(page, 'Done');
   const initialBoxes = await getControlBoxes(page);
 
   await pressInOrder(page, 'Edit', '1:00:00', 'Set and start', 'Next', 'Blank');

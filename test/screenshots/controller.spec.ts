@@ -39,7 +39,8 @@ test('a show', async ({ openDevice }) => {
   );
   await setPages(page, '12', '40');
   await pressButton(page, 'Auto-hide: Off');
-  await page.getByRole('radio', { name: '60 s' }).click();
+  await page.getByLabel('Hide after').selectOption('60');
+  await pressButton(page, 'Done');
   await typeNote(page, 'Two more questions');
   await pressButton(page, 'Show');
   await captureFromTop(page, 'controller-running');

@@ -5,7 +5,7 @@ import { setAutoHide } from '../../../domain/changes/noteChanges';
 import { AUTO_HIDE_SECONDS } from '../../../domain/limits';
 import { useChangeSession } from '../../../hooks/useChangeSession';
 import { useSessionState } from '../../../hooks/useSessionState';
-import { OptionSheet } from '../../Common';
+import { BottomSheet, Button, PickerField } from '../../Common';
 import { RowButton } from '../RowButton';
 
 const formatAutoHide = (seconds: number) =>
@@ -23,6 +23,7 @@ export const AutoHideButton = ({ disabled }: AutoHideButtonProps) => {
   const autoHideSec = useSessionState(state => state.notes.autoHideSec);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = formatAutoHide(autoHideSec);
+  const closeSheet = () => setIsSheetVisible(false);
 
   return (
     <>
@@ -34,14 +35,19 @@ export const AutoHideButton = ({ disabled }: AutoHideButtonProps) => {
         disabled={disabled}
         onPress={() => setIsSheetVisible(true)}
       />
-      <OptionSheet
+      <BottomSheet
         visible={isSheetVisible}
         title="Auto-hide notes"
-        options={AUTO_HIDE_OPTIONS}
-        value={autoHideSec}
-        onChange={seconds => changeSession(setAutoHide(seconds))}
-        onClose={() => setIsSheetVisible(false)}
-      />
+        onClose={closeSheet}
+        footer={<Button label="Done" onPress={closeSheet} />}
+      >
+        <PickerField
+          label="Hide after"
+          options={AUTO_HIDE_OPTIONS}
+          value={autoHideSec}
+          onChange={seconds => changeSession(setAutoHide(seconds))}
+        />
+      </BottomSheet>
     </>
   );
 };
