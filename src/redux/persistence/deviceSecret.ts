@@ -1,4 +1,4 @@
-import { generateDeviceSecret } from '../../domain/session/joinCredentials';
+import { generateUuid } from '../../domain/session/identity';
 import type { Services } from '../../services/types';
 
 /**
@@ -6,7 +6,7 @@ import type { Services } from '../../services/types';
  * and the stored one is left as it is.
  */
 export const loadDeviceSecret = async ({ secrets, runtime }: Services) => {
-  const newSecret = generateDeviceSecret(runtime.getRandomBytes);
+  const newSecret = generateUuid(runtime.getRandomBytes);
   try {
     const storedSecret = await secrets.getDeviceSecret();
     if (storedSecret !== null) return storedSecret;
