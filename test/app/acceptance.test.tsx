@@ -5,7 +5,6 @@ import {
   getTimerDigits,
   pickValue,
   pressInOrder,
-  pickValue,
 } from '../support/controllerSteps';
 import { advanceTime } from '../support/fakeTime';
 import { createTestNetwork, startSession } from '../support/testNetwork';
