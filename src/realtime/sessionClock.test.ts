@@ -3,7 +3,7 @@ import { createTimerGroup } from './timers';
 
 const START_TIME = 1_000_000;
 
-const buildClock = (storedOffsetMs = null) => {
+const buildClock = (storedOffsetMs = null, canSleepInForeground = false) => {
   jest.useFakeTimers();
   const time = { wall: START_TIME, monotonic: 0 };
   const onOffsetChange = jest.fn();
@@ -11,6 +11,7 @@ const buildClock = (storedOffsetMs = null) => {
     runtime: {
       getWallTime: () => time.wall,
       getMonotonicTime: () => time.monotonic,
+      canSleepInForeground,
     },
     timer: createTimerGroup().createTimer(),
     storedOffsetMs,
@@ -75,6 +76,13 @@ test.each([
   clock.setForeground(true);
 
   expect(clock.getTime()).toBe(START_TIME + expectedChangeMs);
+});
+
+test('a forward step in the foreground is sleep where that is possible', () => {
+  const { clock, time } = buildClock(0, true);
+  time.wall += 60_000;
+
+  expect(clock.getTime()).toBe(START_TIME + 60_000);
 });
 
 test('a step discards the samples', () => {

@@ -117,6 +117,13 @@ test('a press turns one page when screens are stacked', async () => {
   expectPage('11');
 });
 
+test('a press turns the page while a sheet is open', async () => {
+  const { host, expectPage } = await startAtPageTen();
+  await host.press('Lectern online');
+  await pressKey(host);
+  expectPage('11');
+});
+
 test('a display’s keys change nothing', async () => {
   const { lectern, expectPage } = await startAtPageTen();
   await pressKey(lectern);
