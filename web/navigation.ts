@@ -39,7 +39,7 @@ export const joinWithLink = (link: JoinLink) => {
   else openJoinForm({ code, pin: pin ?? '' });
 };
 
-/** Chooses what follows a session whose client has stopped for good. */
+/** Chooses what follows a session whose client has reached a final status. */
 const handleFinalStatus = (session: DisplaySession) => {
   const { status, membership } = session;
   const { code } = membership;
@@ -87,7 +87,7 @@ export const openDisplay = (membership: Membership) => {
       });
       updateStatus(status);
     }
-    // Not before now, so that a refused join does not use up the one hint.
+    // Deferred, so that a refused join does not set `sleepHintSeen`.
     if (!isKeepingAwake && (state || status.phase === 'waitingForHost')) {
       isKeepingAwake = true;
       keepScreenAwake(scope, () => showSleepHint(scope));

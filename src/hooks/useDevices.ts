@@ -1,4 +1,4 @@
-import type { Device } from '../domain/devices/device';
+import { isDisplay, type Device } from '../domain/devices/device';
 import {
   selectIsOnline,
   selectMembership,
@@ -23,12 +23,10 @@ export const useDevices = (): Device[] => {
     isSelf: false,
     isOwner: peer.deviceId === ownerId,
   }));
-  const displays = otherDevices
-    .filter(({ role }) => role === 'display')
-    .map(display => ({
-      ...display,
-      name: displaySetups[display.deviceId]?.name ?? display.name,
-    }));
+  const displays = otherDevices.filter(isDisplay).map(display => ({
+    ...display,
+    name: displaySetups[display.deviceId]?.name ?? display.name,
+  }));
 
   return [
     ...displays,

@@ -17,7 +17,7 @@ export const PIN_WAIT_NOTICE: Notice = {
   message: 'Too many attempts. Check the PIN with the host while you wait.',
 };
 
-/** Null while a join is going well. */
+/** Null unless `status` is a failure or a wait for the host. */
 export const getStatusNotice = (status: ConnectionStatus): Notice | null => {
   switch (status.phase) {
     case 'waitingForHost':

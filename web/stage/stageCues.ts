@@ -13,7 +13,7 @@ import {
   storedVibrationSwitch,
 } from '../storage/preferences';
 
-/** Rejects if the browser wants a user gesture first. */
+/** Rejects if the browser requires a user gesture first. */
 const playChime = () => {
   const audio = getElement<HTMLAudioElement>('#chime');
   audio.currentTime = 0;

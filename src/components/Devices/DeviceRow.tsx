@@ -11,7 +11,7 @@ import {
 } from './deviceDetails';
 import { DEVICE_STATUSES, DeviceStatusChip } from './DeviceStatusChip';
 
-/** On a narrower screen, or with larger text, the name needs the room. */
+/** On a narrower screen, or with larger text, the name needs the icon's width. */
 const MIN_WIDTH_WITH_ICON = 350;
 
 const HealthLabel = ({ icon: Icon, text, isWarning }: HealthDetail) => {

@@ -17,6 +17,7 @@ import {
   type DisplaySummary,
 } from '../../domain/devices/displaySummary';
 import { useDevices } from '../../hooks/useDevices';
+import { useHasLargeText } from '../../hooks/useScaledWidth';
 import { Chip, Touchable, type StatusTone } from '../Common';
 import { PreviewSheet } from './PreviewSheet';
 
@@ -77,7 +78,8 @@ export const DisplayStatusChip = () => {
   const summary = summarizeDisplays(useDevices().filter(isDisplay));
   const { tone, icon, status, spokenStatus } = getChipContent(summary);
   const hasDisplay = summary.condition !== 'none';
-  const isWide = availableWidth >= MIN_WIDTH_WITH_SUBJECT;
+  const hasLargeText = useHasLargeText();
+  const isWide = availableWidth >= MIN_WIDTH_WITH_SUBJECT && !hasLargeText;
   const label = hasDisplay
     ? `${summary.subject} ${spokenStatus ?? status}`
     : status;

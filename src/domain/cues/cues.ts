@@ -13,7 +13,7 @@ export type CueObservation = {
 };
 
 /** `dueAt` is the session time of the cause, and identifies the occurrence. */
-export type CueEvent = { cue: Cue; dueAt: number };
+type CueEvent = { cue: Cue; dueAt: number };
 
 /** A later cue would give the performer the wrong time, so it is dropped. */
 const MAX_CUE_DELAY_MS = 3 * SECOND_MS;

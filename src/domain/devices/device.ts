@@ -1,6 +1,6 @@
 import type { Role, StateVersion } from '../session/types';
 
-/** A member of the session as the operator sees it, with its renamed name. */
+/** A member of the session. `name` is the operator's override, if there is one. */
 export type Device = {
   deviceId: string;
   name: string;

@@ -1,6 +1,6 @@
 import { formatDisplays, hasLowBattery, type Device } from './device';
 
-export type DisplayCondition =
+type DisplayCondition =
   | 'none'
   | 'unknown'
   | 'offline'

@@ -2,7 +2,7 @@ import { isNewerVersion } from '../session/merge';
 import type { SessionState, StateVersion } from '../session/types';
 import { formatDisplays, type Device } from './device';
 
-export type Receipt = {
+type Receipt = {
   kind: 'delivered' | 'pending' | 'hidden' | 'missing';
   text: string;
 };

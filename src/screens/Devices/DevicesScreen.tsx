@@ -20,7 +20,7 @@ export const DevicesScreen = ({ navigation }: ScreenProps<'Devices'>) => {
   );
   useKeepAwake();
 
-  // Share also leads here, so `pop` keeps the two from piling up.
+  // Share also leads here, so `pop` keeps the stack from growing.
   const openShare = () =>
     navigation.navigate('ShareSession', undefined, { pop: true });
 
