@@ -62,6 +62,8 @@ const createTheme = (colors: ThemeColors, isDark: boolean) => ({
   shadows: {
     card: '0 4px 14px rgba(0, 0, 0, 0.05)',
     floating: '0 8px 24px rgba(0, 0, 0, 0.18)',
+    /** Fades scrolling content out above a pinned bar. */
+    backgroundFade: `0 -8px 10px ${colors.background}`,
     primaryGlow: `0 4px 12px ${colors.indicator}40`,
   },
 });

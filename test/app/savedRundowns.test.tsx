@@ -5,7 +5,7 @@ import { openRundown, pressUndo } from '../support/rundownScreens';
 import { appendText, listTitles } from '../support/rundownState';
 
 const saveAs = async (host, name) => {
-  await host.press('Save on this phone');
+  await host.press('Save on this device');
   host.typeText('Name', name);
   await host.press('Save');
 };

@@ -137,7 +137,7 @@ test('rundown: saved rundowns', async ({ openDevice }) => {
   const page = await openSession(openDevice);
   await pasteRundown(page, MORNING);
   await pressButton(page, 'Saved');
-  await pressButton(page, 'Save on this phone');
+  await pressButton(page, 'Save on this device');
   await captureScreen(page, 'saved-rundowns-name');
   await pressButton(page, 'Save');
   await page.getByRole('status').waitFor({ state: 'hidden' });

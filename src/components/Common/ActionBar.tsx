@@ -62,9 +62,6 @@ const createStyles = ({ colors, radius, shadows, sizes }: Theme) =>
     bar: {
       flexDirection: 'row',
       alignItems: 'center',
-      alignSelf: 'center',
-      width: '100%',
-      maxWidth: 480,
       minHeight: ACTION_BAR_HEIGHT,
       padding: 6,
       borderRadius: radius.pill,

@@ -7,6 +7,15 @@ export const MAX_FONT_SCALE = 2;
 /** For text that is already large, or that sits in a bar of fixed height. */
 export const LIMITED_FONT_SCALE = 1.3;
 
+const FONT_SCALE_BY_VARIANT: Partial<
+  Record<keyof Theme['typography'], number>
+> = {
+  numeral: LIMITED_FONT_SCALE,
+  title: LIMITED_FONT_SCALE,
+  // Just larger than body text at MAX_FONT_SCALE.
+  section: 1.6,
+};
+
 type AppTextProps = TextProps & {
   variant?: keyof Theme['typography'];
   tone?: keyof ThemeColors;
@@ -25,11 +34,10 @@ export const AppText = ({
 }: AppTextProps) => {
   const { colors, typography } = useTheme();
   const defaultTone = variant === 'overline' ? 'primary' : 'text';
-  const isLarge = variant === 'numeral' || variant === 'title';
 
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

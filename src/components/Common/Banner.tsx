@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Theme } from '../../constants/theme';
+import { useIsNarrow } from '../../hooks/useScaledWidth';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, LIMITED_FONT_SCALE } from './AppText';
 import { InlineAction, type Action } from './InlineAction';
 import { colorsByStatusTone, type StatusTone } from './statusTones';
 import { Touchable } from './Touchable';
@@ -32,17 +33,23 @@ export const Banner = ({
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { fill, content } = colorsByStatusTone[tone];
+  const isNarrow = useIsNarrow();
+  // Most banners are pinned, and must leave room for the screen's content.
+  const textProps = {
+    tone: content,
+    maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+  };
   useAnnouncement(title);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }, style]}>
-      {Icon && <Icon color={colors[content]} size={20} />}
+      {Icon && !isNarrow && <Icon color={colors[content]} size={20} />}
       <View accessible role="alert" style={styles.text}>
-        <AppText variant="labelSmall" tone={content}>
+        <AppText variant="labelSmall" {...textProps}>
           {title}
         </AppText>
         {message !== undefined && (
-          <AppText variant="caption" tone={content}>
+          <AppText variant="caption" {...textProps}>
             {message}
           </AppText>
         )}

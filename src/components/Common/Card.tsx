@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Theme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useStyles';
-import { AppText } from './AppText';
+import { AppText, LIMITED_FONT_SCALE } from './AppText';
 
 type CardProps = ViewProps & {
   overline?: string;
@@ -29,6 +29,7 @@ export const Card = ({
             variant="overline"
             role="heading"
             numberOfLines={1}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.overline}
           >
             {overline}

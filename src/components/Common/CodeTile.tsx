@@ -24,6 +24,7 @@ export const CodeTile = ({ label, value }: CodeTileProps) => {
         variant="numeral"
         numberOfLines={1}
         adjustsFontSizeToFit
+        allowFontScaling={false}
         style={[
           styles.value,
           width < NARROW_WINDOW_WIDTH && styles.narrowValue,

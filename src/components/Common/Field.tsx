@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { useAnnouncement } from './useAnnouncement';
 
 export type FieldProps = {
@@ -22,14 +22,19 @@ export const Field = ({
   hint,
   error,
   style,
+  maxLabelScale = MAX_FONT_SCALE,
   children,
-}: FieldProps & { children: ReactNode }) => {
+}: FieldProps & { maxLabelScale?: number; children: ReactNode }) => {
   const { colors } = useTheme();
   useAnnouncement(error ?? undefined);
 
   return (
     <View style={[styles.field, style]}>
-      {!hideLabel && <AppText variant="labelSmall">{label}</AppText>}
+      {!hideLabel && (
+        <AppText variant="labelSmall" maxFontSizeMultiplier={maxLabelScale}>
+          {label}
+        </AppText>
+      )}
       {children}
       {error ? (
         <View style={styles.error}>

@@ -129,7 +129,12 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
-    centerPanel: { maxWidth: 400, borderRadius: radius.feature },
+    centerPanel: {
+      maxWidth: 400,
+      borderRadius: radius.feature,
+      borderWidth: 1,
+      borderColor: colors.border,
+    },
     bottomPanel: {
       maxWidth: sizes.contentMaxWidth,
       borderTopLeftRadius: radius.feature,

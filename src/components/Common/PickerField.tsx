@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import type { Theme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
+import { LIMITED_FONT_SCALE } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { createInputStyles } from './inputStyles';
 import type { Option } from './option';
@@ -35,7 +36,7 @@ export const PickerField = <Value extends string | number>({
   };
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} maxLabelScale={LIMITED_FONT_SCALE}>
       <View style={[inputStyles.box, styles.box]}>
         <Picker
           accessibilityLabel={fieldProps.label}

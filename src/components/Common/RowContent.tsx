@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useScaledWidth';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import type { StatusTone } from './statusTones';
@@ -11,24 +13,35 @@ export type RowContentProps = {
   iconTone?: StatusTone;
 };
 
+type RowContentOptions = { iconSize?: number; children?: ReactNode };
+
+/** A row's icon and text. `children` go below the text. */
 export const RowContent = ({
   title,
   subtitle,
   icon,
   iconTone,
   iconSize,
-}: RowContentProps & { iconSize?: number }) => (
-  <>
-    {icon && <IconTile icon={icon} tone={iconTone} size={iconSize} />}
-    <View style={styles.text}>
-      <AppText variant="label">{title}</AppText>
-      {subtitle !== undefined && (
-        <AppText variant="caption" tone="textSecondary">
-          {subtitle}
-        </AppText>
+  children,
+}: RowContentProps & RowContentOptions) => {
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <>
+      {icon && !hasLargeText && (
+        <IconTile icon={icon} tone={iconTone} size={iconSize} />
       )}
-    </View>
-  </>
-);
+      <View style={styles.text}>
+        <AppText variant="label">{title}</AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" tone="textSecondary">
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+    </>
+  );
+};
 
 const styles = StyleSheet.create({ text: { flex: 1, gap: 1 } });

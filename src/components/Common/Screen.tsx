@@ -107,15 +107,15 @@ export const Screen = ({
         )}
       </KeyboardAvoidingView>
       {floatingBar && (
-        <View style={[styles.floatingBar, sideInsets, { bottom: barOffset }]}>
-          {floatingBar}
+        <View style={[styles.dock, sideInsets, { paddingBottom: barOffset }]}>
+          <View style={styles.floatingBar}>{floatingBar}</View>
         </View>
       )}
     </View>
   );
 };
 
-const createStyles = ({ colors, isDark, radius, spacing }: Theme) =>
+const createStyles = ({ colors, isDark, radius, shadows, spacing }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
     fill: { flex: 1 },
@@ -136,12 +136,25 @@ const createStyles = ({ colors, isDark, radius, spacing }: Theme) =>
     },
     header: { paddingTop: 10, paddingBottom: spacing.sm },
     content: { gap: spacing.md, paddingTop: spacing.xs },
-    footer: { gap: spacing.sm, paddingVertical: spacing.md },
-    floatingBar: {
-      position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
+    footer: {
       gap: spacing.sm,
-      pointerEvents: 'box-none',
+      paddingVertical: spacing.md,
+      backgroundColor: colors.background,
+      boxShadow: shadows.backgroundFade,
+    },
+    // Opaque, so that no sliver of content shows between or below the bars.
+    dock: {
+      position: 'absolute',
+      bottom: 0,
+      width: '100%',
+      alignItems: 'center',
+      backgroundColor: colors.background,
+      boxShadow: shadows.backgroundFade,
+    },
+    floatingBar: {
+      width: '100%',
+      maxWidth: 512,
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
     },
   });

@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useScaledWidth';
 import { AppText, LIMITED_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -12,37 +13,50 @@ type ScreenHeaderProps = {
   right?: ReactNode;
 };
 
+const singleLineProps = {
+  numberOfLines: 1,
+  maxFontSizeMultiplier: LIMITED_FONT_SCALE,
+};
+
 export const ScreenHeader = ({
   title,
   subtitle,
   onBack,
   right,
-}: ScreenHeaderProps) => (
-  <View style={styles.header}>
-    {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
-    <View style={styles.text}>
-      <AppText
-        variant="section"
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-      >
-        {title}
-      </AppText>
-      {Boolean(subtitle) && (
-        <AppText
-          variant="caption"
-          tone="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        >
-          {subtitle}
-        </AppText>
+}: ScreenHeaderProps) => {
+  const isNarrow = useIsNarrow();
+
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       )}
+      <View style={styles.text}>
+        <AppText
+          variant="section"
+          role="heading"
+          {...singleLineProps}
+          style={isNarrow && styles.narrowTitle}
+        >
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText
+            variant="caption"
+            tone="textSecondary"
+            {...singleLineProps}
+            // It can hold the PIN, which must not be truncated.
+            adjustsFontSizeToFit
+            style={isNarrow && styles.narrowSubtitle}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {right}
     </View>
-    {right}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   header: {
@@ -52,4 +66,6 @@ const styles = StyleSheet.create({
     minHeight: 44,
   },
   text: { flex: 1 },
+  narrowTitle: { fontSize: 17 },
+  narrowSubtitle: { fontSize: 12 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText } from './AppText';
+import { AppText, LIMITED_FONT_SCALE } from './AppText';
 import type { Option } from './option';
 import { Touchable } from './Touchable';
 
@@ -53,8 +53,7 @@ export const SegmentedTabs = <Value extends string | number>({
             <AppText
               variant="labelSmall"
               tone={tone}
-              align="center"
-              style={styles.label}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {option.label}
             </AppText>
@@ -65,10 +64,11 @@ export const SegmentedTabs = <Value extends string | number>({
   );
 };
 
-const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
+const createStyles = ({ colors, radius, sizes }: Theme) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       padding: 3,
       borderRadius: radius.feature,
       borderWidth: 1,
@@ -76,16 +76,16 @@ const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       backgroundColor: colors.surface,
     },
     segment: {
-      flex: 1,
+      flexGrow: 1,
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
+      minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
-      padding: spacing.xs,
+      paddingHorizontal: 2,
       borderRadius: radius.card,
     },
     selected: { backgroundColor: colors.primaryContainer },
-    label: { flexShrink: 1 },
     disabled: { opacity: 0.5 },
   });

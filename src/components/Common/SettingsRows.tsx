@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useScaledWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { OptionSheet, type DescribedOption } from './OptionSheet';
@@ -23,19 +24,22 @@ export const SettingsRow = ({
   ...content
 }: SettingsRowProps) => {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
+  const valueText = value !== undefined && (
+    <AppText
+      tone="textSecondary"
+      numberOfLines={2}
+      style={!hasLargeText && styles.trailingValue}
+    >
+      {value}
+    </AppText>
+  );
   const summary = (
     <>
-      <RowContent {...content} iconSize={ICON_TILE_SIZE} />
-      {value !== undefined && (
-        <AppText
-          tone="textSecondary"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      <RowContent {...content} iconSize={ICON_TILE_SIZE}>
+        {hasLargeText && valueText}
+      </RowContent>
+      {!hasLargeText && valueText}
     </>
   );
 
@@ -87,10 +91,15 @@ export const SwitchRow = ({
       accessibilityHint={content.subtitle}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.row, disabled && styles.disabled]}
+      style={styles.row}
     >
-      <RowContent {...content} iconSize={ICON_TILE_SIZE} />
-      <View aria-hidden style={styles.indicator}>
+      {/* The text keeps its contrast: it can say how to enable the row. */}
+      <RowContent
+        {...content}
+        iconTone={disabled ? 'neutral' : content.iconTone}
+        iconSize={ICON_TILE_SIZE}
+      />
+      <View aria-hidden style={[styles.indicator, disabled && styles.disabled]}>
         <Switch
           value={value}
           trackColor={{ false: colors.outline, true: colors.indicator }}
@@ -143,7 +152,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 11,
   },
-  value: { maxWidth: '38%' },
+  trailingValue: { maxWidth: '38%', textAlign: 'right' },
   chevron: { marginLeft: -8 },
   indicator: { pointerEvents: 'none' },
   disabled: { opacity: 0.5 },

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import type { Theme } from '../../constants/theme';
 import { useStyles } from '../../hooks/useStyles';
-import { AppText, MAX_FONT_SCALE } from './AppText';
+import { AppText, LIMITED_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { createInputStyles } from './inputStyles';
 import { useTextInput, type ControlledInputProps } from './useTextInput';
@@ -70,6 +70,7 @@ export const TextField = ({
             variant="caption"
             tone={isOverLimit ? 'error' : 'textSecondary'}
             tabular
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             style={styles.counter}
           >
             {`${characterCount} / ${characterLimit}`}

@@ -3,10 +3,10 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Flag from 'lucide-react-native/icons/flag';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { endShow } from '../../domain/changes/progressChanges';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useAppSelector } from '../../hooks/useRedux';
+import { useIsNarrow } from '../../hooks/useScaledWidth';
 import { selectIsOnline } from '../../redux/session/selectors';
 import { Button, ConfirmDialog, LIMITED_FONT_SCALE } from '../Common';
 import { LoadSegmentDialog } from './LoadSegmentDialog';
@@ -14,19 +14,16 @@ import { useRundown } from './useRundown';
 
 type Confirmation = { type: 'load' | 'end'; segmentId: string };
 
-const NARROW_WINDOW_WIDTH = 360;
-
 /** "Next segment", then "End show" on the last one, then "Report". */
 export const AdvanceButton = () => {
   const navigation = useNavigation();
   const { current, next } = useRundown();
   const isOnline = useAppSelector(selectIsOnline);
   const changeSession = useChangeSession();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
   const closeDialog = () => setConfirmation(null);
 
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const getAction = () => {
     if (next) {
       return {

@@ -15,11 +15,9 @@ const EXAMPLES = [
 export const ImportExamples = () => (
   <Card overline="What you can paste" style={styles.card}>
     {EXAMPLES.map(({ source, example }) => (
-      <View key={source} accessible style={styles.row}>
-        <AppText variant="labelSmall" style={styles.source}>
-          {source}
-        </AppText>
-        <AppText variant="caption" tone="textSecondary" style={styles.example}>
+      <View key={source} accessible>
+        <AppText variant="labelSmall">{source}</AppText>
+        <AppText variant="caption" tone="textSecondary">
           {example}
         </AppText>
       </View>
@@ -29,7 +27,4 @@ export const ImportExamples = () => (
 
 const styles = StyleSheet.create({
   card: { gap: 12 },
-  row: { flexDirection: 'row', gap: 8 },
-  source: { flex: 2 },
-  example: { flex: 3 },
 });

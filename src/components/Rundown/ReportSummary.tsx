@@ -54,5 +54,5 @@ export const ReportSummary = ({ report, schedule }: ReportSummaryProps) => {
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   total: { flexGrow: 1 },
-  value: { fontSize: 25 },
+  value: { fontSize: 23 },
 });

@@ -25,7 +25,7 @@ import {
   TextPrompt,
 } from '../Common';
 
-/** Saves the session's rundown on this phone. A used name asks to replace. */
+/** Saves the session's rundown on this device. A used name asks to replace. */
 export const SaveRundownCard = () => {
   const dispatch = useAppDispatch();
   const { runtime } = useServices();
@@ -70,7 +70,7 @@ export const SaveRundownCard = () => {
         <AppText tone="onPrimaryContainer">{formatSummary(segments)}</AppText>
       </View>
       <Button
-        label="Save on this phone"
+        label="Save on this device"
         icon={BookmarkPlus}
         onPress={() => setIsNaming(true)}
       />

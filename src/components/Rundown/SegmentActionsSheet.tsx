@@ -125,6 +125,6 @@ export const SegmentActionsSheet = ({
 const styles = StyleSheet.create({
   title: { marginTop: -4 },
   actions: { gap: 8 },
-  row: { flexDirection: 'row', gap: 8 },
-  half: { flex: 1, paddingHorizontal: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  half: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 6 },
 });

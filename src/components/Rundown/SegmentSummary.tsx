@@ -4,6 +4,7 @@ import type { Theme } from '../../constants/theme';
 import { formatPages } from '../../domain/rundown/labels';
 import type { SegmentDraft } from '../../domain/rundown/types';
 import { formatDuration } from '../../domain/timer/format';
+import { useHasLargeText } from '../../hooks/useScaledWidth';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { useTimerReading } from '../../hooks/useTimerReading';
@@ -48,6 +49,7 @@ export const SegmentSummary = (props: SegmentSummaryProps) => {
   const { index, title, durationMs, status = 'upcoming' } = props;
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   const isNow = status === 'now';
   const isPast = status === 'done' || status === 'skipped';
   const tone = isPast ? 'textSecondary' : 'text';
@@ -56,20 +58,24 @@ export const SegmentSummary = (props: SegmentSummaryProps) => {
 
   return (
     <>
-      <View style={[styles.badge, isNow && styles.now, isPast && styles.past]}>
-        {status === 'done' ? (
-          <Check color={colors.textSecondary} size={18} />
-        ) : (
-          <AppText
-            variant="numeral"
-            tone={isNow ? 'onPrimary' : isPast ? tone : 'onPrimaryContainer'}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            style={styles.number}
-          >
-            {index + 1}
-          </AppText>
-        )}
-      </View>
+      {!hasLargeText && (
+        <View
+          style={[styles.badge, isNow && styles.now, isPast && styles.past]}
+        >
+          {status === 'done' ? (
+            <Check color={colors.textSecondary} size={18} />
+          ) : (
+            <AppText
+              variant="numeral"
+              tone={isNow ? 'onPrimary' : isPast ? tone : 'onPrimaryContainer'}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={styles.number}
+            >
+              {index + 1}
+            </AppText>
+          )}
+        </View>
+      )}
       <View style={styles.text}>
         <AppText
           variant="label"

@@ -43,5 +43,5 @@ export const LinkButtons = ({ url }: LinkButtonsProps) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  button: { flexGrow: 1, flexBasis: 130 },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

@@ -69,6 +69,5 @@ export const StageView = ({
 };
 
 const styles = StyleSheet.create({
-  // A right-to-left system language would otherwise swap `left` and `right`.
-  stage: { direction: 'ltr', overflow: 'hidden' },
+  stage: { overflow: 'hidden' },
 });

@@ -121,7 +121,7 @@ const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
     tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     tab: {
       flexGrow: 1,
-      flexBasis: '45%',
+      minWidth: '48%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,

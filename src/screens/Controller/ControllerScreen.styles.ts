@@ -9,12 +9,4 @@ export const createStyles = ({ fonts, spacing }: Theme) =>
     cards: { gap: spacing.md, paddingBottom: 72 },
     columns: { flexDirection: 'row', alignItems: 'flex-start' },
     column: { flex: 1 },
-    // As wide as the action bar below it.
-    banners: {
-      alignSelf: 'center',
-      width: '100%',
-      maxWidth: 480,
-      gap: spacing.sm,
-      pointerEvents: 'box-none',
-    },
   });

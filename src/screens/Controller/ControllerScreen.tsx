@@ -57,11 +57,9 @@ export const ControllerScreen = ({ navigation }: ScreenProps<'Controller'>) => {
       wide={isWide}
       floatingBar={
         <>
-          <View style={styles.banners}>
-            <FreshStartBanner />
-            <OperatorAlert />
-            <ConnectionBanner />
-          </View>
+          <FreshStartBanner />
+          <OperatorAlert />
+          <ConnectionBanner />
           <ControllerActionBar />
         </>
       }

@@ -15,7 +15,6 @@ export const createStyles = ({ colors, fixedColors, radius, spacing }: Theme) =>
       width: '100%',
       height: '100%',
       flexDirection: 'row',
-      direction: 'ltr',
     },
     zone: { flex: 1, justifyContent: 'flex-end' },
     previousZone: { paddingRight: EXIT_BUTTON_WIDTH / 2 + spacing.md },

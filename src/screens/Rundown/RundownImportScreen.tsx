@@ -90,7 +90,7 @@ export const RundownImportScreen = ({
           label="Rundown text"
           hideLabel
           multiline
-          placeholder="Paste or type one segment a line"
+          placeholder="Paste or type one segment per line"
           value={text}
           onChangeText={setText}
           autoCorrect={false}

@@ -14,7 +14,7 @@ export const SavedRundownsScreen = ({
   return (
     <Screen
       title="Saved rundowns"
-      subtitle="On this phone, for any session"
+      subtitle="On this device, for any session"
       onBack={navigation.goBack}
     >
       <SaveRundownCard />
@@ -30,7 +30,7 @@ export const SavedRundownsScreen = ({
           icon={Bookmark}
           tone="neutral"
           title="Nothing saved yet"
-          message="Save a session’s rundown here, and use it again for the next show."
+          message="Once a session has a rundown, save it here to use in the next show."
         />
       )}
       <ConnectionBanner />

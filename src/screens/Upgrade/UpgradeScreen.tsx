@@ -14,6 +14,7 @@ import {
   SettingsSection,
 } from '../../components/Common';
 import { useOwnsPro } from '../../hooks/useOwnsPro';
+import { useIsNarrow } from '../../hooks/useScaledWidth';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/types';
@@ -58,6 +59,7 @@ const CONFIRMATION = {
 export const UpgradeScreen = ({ navigation }: ScreenProps<'Upgrade'>) => {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow();
   const ownsPro = useOwnsPro();
   const { Icon, title, message } = ownsPro ? CONFIRMATION : OFFER;
 
@@ -74,9 +76,11 @@ export const UpgradeScreen = ({ navigation }: ScreenProps<'Upgrade'>) => {
       }
     >
       <Card variant="feature">
-        <View style={styles.badge}>
-          <Icon color={colors.onPrimary} size={26} />
-        </View>
+        {!isNarrow && (
+          <View style={styles.badge}>
+            <Icon color={colors.onPrimary} size={26} />
+          </View>
+        )}
         <View style={styles.text}>
           <AppText variant="section" tone="onPrimaryContainer" role="heading">
             {title}

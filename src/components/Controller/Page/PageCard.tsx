@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: 0,
   },
-  enlargedButton: { minHeight: 132, borderRadius: 24 },
+  enlargedButton: { minHeight: 104, borderRadius: 24 },
 });
