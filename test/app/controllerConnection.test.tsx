@@ -93,7 +93,7 @@ test('a replaced controller can take the session back', async () => {
   copy.services.storage = host.services.storage;
   await copy.launch();
   await copy.press('Sunday service');
-  expect(host.view.getByText('Open somewhere else')).toBeVisible();
+  expect(host.view.getByText('Opened somewhere else')).toBeVisible();
   await host.press('Rejoin');
   await advanceTime(1500);
   expect(getButton(host, 'Start')).toBeEnabled();

@@ -42,7 +42,7 @@ const REFUSALS = [
   },
   {
     name: 'replaced',
-    title: 'Open somewhere else',
+    title: 'Opened somewhere else',
     refuse: (socket: WebSocketRoute) => socket.close({ code: 4409 }),
   },
   {

@@ -37,7 +37,7 @@ test('Home and Create session', async ({ openDevice, server }) => {
   await captureScreen(page, 'create-offline');
 });
 
-test('Share session', async ({ openDevice }) => {
+test('Share session', async ({ openDevice, server }) => {
   const page = await openDevice();
   await createSession(page);
   await pressButton(page, 'Share');
@@ -47,6 +47,10 @@ test('Share session', async ({ openDevice }) => {
 
   await pressButton(page, 'Display-only link');
   await captureScreen(page, 'share-display-only');
+
+  await server.kill();
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await captureScreen(page, 'share-offline');
 });
 
 test('Join by QR code', async ({ openDevice }) => {
@@ -87,6 +91,42 @@ test('Join refused', async ({ openDevice }) => {
     await pressButton(page, 'Join');
   await expect(page.getByText(/Try again in/)).toBeVisible();
   await captureScreen(page, 'join-pin-wait');
+});
+
+test('Join while joining is locked', async ({ openDevice }) => {
+  const host = await openDevice();
+  const credentials = await createSession(host);
+  await pressButton(host, 'Manage devices');
+  await host.getByRole('switch', { name: 'Lock joining' }).click();
+
+  const page = await openDevice();
+  await joinSession(page, credentials, 'Display');
+  await expect(page.getByText('Joining is locked')).toBeVisible();
+  await captureScreen(page, 'join-locked');
+});
+
+test('Join with the server unreachable', async ({ openDevice, server }) => {
+  const page = await openDevice();
+  await server.kill();
+  await joinSession(page, { code: 'K7M4QX', pin: '4821' }, 'Display');
+  await expect(page.getByText('Can’t reach Wingcue')).toBeVisible();
+  await captureScreen(page, 'join-offline');
+});
+
+test('A screen that fails to render', async ({ openDevice }) => {
+  const page = await openDevice();
+  await createSession(page);
+  // Share's QR code encodes its link while it renders.
+  await page.evaluate(() => {
+    TextEncoder.prototype.encode = () => {
+      throw new Error('Injected render error.');
+    };
+  });
+  // The app recovers from the first error by itself.
+  await pressButton(page, 'Share');
+  await pressButton(page, 'Share');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'render-error');
 });
 
 test('Join from a display-only link, with no host', async ({ openDevice }) => {

@@ -81,7 +81,7 @@ export const ConnectionBanner = () => {
         <Banner
           tone="error"
           icon={CircleAlert}
-          title="Open somewhere else"
+          title="Opened somewhere else"
           message="This device joined again. Rejoin to control from here."
           action={{ label: 'Rejoin', onPress: rejoinSession }}
         />

@@ -11,7 +11,7 @@ export const ErrorScreen = ({ onRetry }: ErrorScreenProps) => {
   const isLive = useAppSelector(selectLiveMembership) !== null;
 
   return (
-    <Screen scroll={false}>
+    <Screen>
       <EmptyState
         icon={TriangleAlert}
         tone="warning"

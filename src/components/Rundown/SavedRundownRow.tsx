@@ -13,6 +13,7 @@ import {
   type SavedRundown,
 } from '../../domain/rundown/savedRundowns';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
+import { useIsNarrow } from '../../hooks/useScaledWidth';
 import {
   deleteRundown,
   saveRundown,
@@ -36,6 +37,7 @@ export const SavedRundownRow = ({
   const { id, name, segments } = rundown;
   const dispatch = useAppDispatch();
   const savedRundowns = useAppSelector(root => root.savedRundowns);
+  const isNarrow = useIsNarrow();
   const [overlay, setOverlay] = useState<'use' | 'actions' | 'rename' | null>(
     null,
   );
@@ -61,7 +63,7 @@ export const SavedRundownRow = ({
   return (
     <>
       <ListRow
-        icon={ListOrdered}
+        icon={isNarrow ? undefined : ListOrdered}
         title={name}
         subtitle={formatSummary(segments)}
         onPress={() => setOverlay('use')}

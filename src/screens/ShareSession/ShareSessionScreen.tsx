@@ -11,6 +11,7 @@ import {
   Screen,
 } from '../../components/Common';
 import { OperatorAlert } from '../../components/Devices/OperatorAlert';
+import { JoinBlockedBanner } from '../../components/Share/JoinBlockedBanner';
 import { JoinQrCode } from '../../components/Share/JoinQrCode';
 import { JoinStatusCard } from '../../components/Share/JoinStatusCard';
 import { LinkButtons } from '../../components/Share/LinkButtons';
@@ -62,7 +63,12 @@ export const ShareSessionScreen = ({
       title="Share session"
       subtitle={getSessionTitle(session)}
       onBack={navigation.goBack}
-      floatingBar={<OperatorAlert />}
+      floatingBar={
+        <>
+          <OperatorAlert />
+          <JoinBlockedBanner />
+        </>
+      }
     >
       {/* One link at a time: whoever scans the display-only one must not see the PIN. */}
       <Card style={styles.card}>
