@@ -7,7 +7,7 @@ import { layoutStage, NO_INSETS } from '../../src/domain/stage/layout';
 import type { Insets, Size } from '../../src/domain/stage/scene';
 import { applySections, buildState, NOW } from './sessionState';
 
-export const LANDSCAPE_PHONE = { width: 844, height: 390 };
+const LANDSCAPE_PHONE = { width: 844, height: 390 };
 
 /** The content of a new session after `changes`, each applied at NOW. */
 export const buildContent = (
