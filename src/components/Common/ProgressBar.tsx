@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { ThemeColors } from '../../constants/themeColors';
 import type { Theme } from '../../constants/theme';
+import { clamp } from '../../domain/math';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -19,7 +20,7 @@ export const ProgressBar = ({
 }: ProgressBarProps) => {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percent = clamp(fraction, 0, 1) * 100;
 
   return (
     <View

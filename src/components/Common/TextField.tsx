@@ -7,6 +7,7 @@ import {
   type TextStyle,
 } from 'react-native';
 import type { Theme } from '../../constants/theme';
+import { countCodePoints } from '../../domain/limits';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText, LIMITED_FONT_SCALE, MAX_FONT_SCALE } from './AppText';
 import { Field, type FieldProps } from './Field';
@@ -35,7 +36,7 @@ export const TextField = ({
   const styles = useStyles(createStyles);
   const inputStyles = useStyles(createInputStyles);
   const { inputProps, isFocused } = useTextInput(controlledProps);
-  const characterCount = [...inputProps.value].length;
+  const characterCount = countCodePoints(inputProps.value);
   const isOverLimit = characterCount > (characterLimit ?? Infinity);
 
   return (

@@ -3,10 +3,9 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { setJoinLocked } from '../../domain/changes/sessionChanges';
-import { hasPro } from '../../domain/session/admission';
 import { useChangeSession } from '../../hooks/useChangeSession';
 import { useAppDispatch, useAppSelector } from '../../hooks/useRedux';
-import { useSessionClock } from '../../hooks/useSessionClock';
+import { useSessionHasPro } from '../../hooks/useSessionHasPro';
 import { useSessionState } from '../../hooks/useSessionState';
 import { liftPinLockout } from '../../redux/session/clientThunks';
 import { dismissAlert } from '../../redux/slices/sessionSlice';
@@ -53,8 +52,7 @@ const ControllerJoinedBanner = ({ name, onDismiss }: DeviceAlertProps) => {
 
 const LimitReachedBanner = ({ name, onDismiss }: DeviceAlertProps) => {
   const navigation = useNavigation();
-  const session = useSessionState(state => state.session);
-  const isPro = hasPro(session, useSessionClock()() ?? 0);
+  const isPro = useSessionHasPro();
 
   const openRemedy = () => {
     onDismiss();

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Theme } from '../../constants/theme';
+import { clamp } from '../../domain/math';
 import { formatPages } from '../../domain/rundown/labels';
 import type { SegmentDraft } from '../../domain/rundown/types';
 import { formatDuration } from '../../domain/timer/format';
@@ -25,7 +26,7 @@ const CAPTION_LINE_HEIGHT = 17;
 export const useSummaryHeight = () => {
   const { fontScale } = useWindowDimensions();
   const textHeight = 2 * TITLE_LINE_HEIGHT + CAPTION_LINE_HEIGHT;
-  return Math.ceil(textHeight * Math.min(Math.max(fontScale, 1), 2));
+  return Math.ceil(textHeight * clamp(fontScale, 1, 2));
 };
 
 export const describeSegment = (props: SegmentSummaryProps) => {

@@ -9,13 +9,10 @@ import { LayoutCard } from '../../components/Style/LayoutCard';
 import { PresetsCard } from '../../components/Style/PresetsCard';
 import { StylePreview } from '../../components/Style/StylePreview';
 import { WarningCard } from '../../components/Style/WarningCard';
-import { hasPro as sessionHasPro } from '../../domain/session/admission';
 import type { ColorKey } from '../../domain/style/colors';
 import type { PreviewMode } from '../../domain/style/preview';
 import { useAppSelector } from '../../hooks/useRedux';
-import { useServices } from '../../hooks/useServices';
-import { useSessionClock } from '../../hooks/useSessionClock';
-import { useSessionState } from '../../hooks/useSessionState';
+import { useSessionHasPro } from '../../hooks/useSessionHasPro';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import type { ScreenProps } from '../../navigation/types';
@@ -36,16 +33,10 @@ export const StyleScreen = ({ navigation }: ScreenProps<'Style'>) => {
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const { runtime } = useServices();
-  const getSessionTime = useSessionClock();
-  const session = useSessionState(state => state.session);
   const isOnline = useAppSelector(selectIsOnline);
   const { saved, draft, hasChanges, editDraft, saveDraft } = useStyleDraft();
   const [previewMode, setPreviewMode] = useState<PreviewMode>('live');
-  const hasPro = sessionHasPro(
-    session,
-    getSessionTime() ?? runtime.getWallTime(),
-  );
+  const hasPro = useSessionHasPro();
   const isLandscape = width > height;
   const { warnAtMs, ...style } = draft;
   const openUpgrade = () => navigation.navigate('Upgrade');
