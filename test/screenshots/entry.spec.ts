@@ -103,6 +103,29 @@ test('Join while joining is locked', async ({ openDevice }) => {
   await joinSession(page, credentials, 'Display');
   await expect(page.getByText('Joining is locked')).toBeVisible();
   await captureScreen(page, 'join-locked');
+
+  await pressButton(host, 'Back');
+  await pressButton(host, 'Share');
+  await expect(host.getByText('Joining is locked')).toBeVisible();
+  await captureScreen(host, 'share-locked');
+});
+
+test('Join while the server has not answered', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.route('**/v1/tokens', () => {});
+  await joinSession(page, { code: 'K7M4QX', pin: '4821' }, 'Display');
+  await expect(page.getByRole('button', { name: 'Joining' })).toBeVisible();
+  await captureScreen(page, 'join-joining');
+});
+
+test('Rejoin while the server has not answered', async ({ openDevice }) => {
+  const page = await openDevice();
+  await createSession(page);
+  await page.routeWebSocket('**/v1/socket', () => {});
+  await page.reload();
+  await pressButton(page, 'Sunday service');
+  await expect(page.getByText('Connecting…')).toBeVisible();
+  await captureScreen(page, 'controller-connecting');
 });
 
 test('Join with the server unreachable', async ({ openDevice, server }) => {

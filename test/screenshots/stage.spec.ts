@@ -4,6 +4,7 @@ import {
   hideNote,
   showNote,
 } from '../../src/domain/changes/noteChanges';
+import { setJoinLocked } from '../../src/domain/changes/sessionChanges';
 import { setPage } from '../../src/domain/changes/pageChanges';
 import {
   identifyDisplay,
@@ -175,4 +176,10 @@ test('Stage Display connection states', async ({ host, server }) => {
   host.device.controller.disconnectDevice(host.device.peers[0].deviceId);
   await page.getByText('Disconnected by the host').waitFor();
   await captureStage(page, 'removed');
+
+  host.applyChanges(setJoinLocked(true));
+  await page.reload();
+  await page.getByRole('button', { name: /^Session \w{6}$/ }).click();
+  await page.getByText('Ask the host to unlock joining').waitFor();
+  await captureStage(page, 'refused');
 });
